@@ -1,0 +1,5 @@
+import { endpoints } from '../../config/endpoints';
+
+export function createRatesServices() {
+  return { endpoints };
+}
