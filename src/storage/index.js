@@ -1,0 +1,1 @@
+export { createRecordStorage } from './createRecordStorage';
