@@ -1,0 +1,1 @@
+export { parsePack } from './pack/parsePack';

@@ -1,0 +1,32 @@
+const NON_ASCII = /[^\t-~]/;
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const APOSTROPHES = /[’‘`´]/g;
+
+/** Returns `text` in lower case without diacritics, for matching and search. */
+export function foldText(text) {
+  const lowerText = text.toLowerCase();
+  return NON_ASCII.test(lowerText)
+    ? lowerText
+        .normalize('NFD')
+        .replace(COMBINING_MARKS, '')
+        .replace(APOSTROPHES, "'")
+    : lowerText;
+}
+
+/** Returns a pattern that matches any of the `|`-separated alternatives as whole words. */
+export function createWordPattern(alternatives) {
+  return new RegExp(`\\b(?:${alternatives})\\b`);
+}
+
+/** Caches the results of a one-argument function. Price list columns repeat few distinct values. */
+export function memoize(compute) {
+  const cache = new Map();
+  return key => {
+    let value = cache.get(key);
+    if (value === undefined) {
+      value = compute(key);
+      cache.set(key, value);
+    }
+    return value;
+  };
+}
