@@ -1,0 +1,6 @@
+import { createCamera } from './camera';
+import { createFiles } from './files';
+
+export function createListsServices() {
+  return { camera: createCamera(), files: createFiles() };
+}
