@@ -1,0 +1,47 @@
+import { addDays } from '../../src/domain/dates';
+
+const EXPIRY_WINDOW_DAY_COUNT = 14;
+const MAX_CHECK_AGE_DAY_COUNT = 365;
+
+const SCOPE_FIELDS = [
+  'scheduleId',
+  'category',
+  'productTypes',
+  'origins',
+  'outlet',
+  'optionId',
+  'abvAbove',
+  'abvFrom',
+  'abvBelow',
+  'abvUpTo',
+  'sizeAboveMl',
+  'sizeUpToMl',
+];
+
+const serializeScope = rate => JSON.stringify(rate, SCOPE_FIELDS);
+
+function hasSuccessor(rate, rates) {
+  return rates.some(
+    candidate =>
+      candidate.effectiveFrom === addDays(rate.effectiveTo, 1) &&
+      serializeScope(candidate) === serializeScope(rate),
+  );
+}
+
+/**
+ * Returns the rates that expire within 14 days of `date` or have expired with
+ * no successor, and the rates in use that were checked over a year before it.
+ */
+export function selectRatesToReview({ rates }, date) {
+  const lastExpiryDate = addDays(date, EXPIRY_WINDOW_DAY_COUNT);
+  const oldestCheckDate = addDays(date, -MAX_CHECK_AGE_DAY_COUNT);
+  const ratesInUse = rates.filter(
+    rate => !(rate.effectiveTo < date && hasSuccessor(rate, rates)),
+  );
+  return {
+    expiringRates: ratesInUse
+      .filter(rate => rate.effectiveTo && rate.effectiveTo <= lastExpiryDate)
+      .map(rate => ({ ...rate, hasSuccessor: hasSuccessor(rate, rates) })),
+    staleRates: ratesInUse.filter(rate => rate.checkedOn < oldestCheckDate),
+  };
+}
