@@ -1,0 +1,5 @@
+import { createFakeSyncStore } from './createFakeSyncStore';
+
+export function createLibraryFakes() {
+  return { syncStore: createFakeSyncStore() };
+}
