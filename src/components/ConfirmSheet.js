@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+
+/** Asks before a destructive action. */
+export function ConfirmSheet({
+  message,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  ...sheetProps
+}) {
+  const { t } = useTranslation();
+  return (
+    <Sheet {...sheetProps}>
+      <AppText color="secondaryText">{message}</AppText>
+      <Button
+        label={confirmLabel}
+        variant="danger"
+        onPress={() => {
+          sheetProps.onClose();
+          onConfirm();
+        }}
+      />
+      <Button
+        label={cancelLabel ?? t('common.cancel')}
+        variant="neutral"
+        onPress={sheetProps.onClose}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { parseTypedNumber } from '../domain/numbers';
+import { useFormat } from '../i18n';
+import { LabeledInput } from './LabeledInput';
+import { useDraftText } from './useDraftText';
+
+/**
+ * A number input. `value` and the argument of `onChange` are a decimal string,
+ * null when empty, or `{ invalidText }` while the text is not a number.
+ *
+ * With `currency` the input shows its symbol and accepts digit grouping.
+ * Without it, a comma or a point is always the decimal separator.
+ */
+export function DecimalInput({
+  value = null,
+  onChange,
+  currency,
+  allowsGrouping = Boolean(currency),
+  error,
+  ...props
+}) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [text, setText] = useDraftText(JSON.stringify(value), () =>
+    typeof value === 'string'
+      ? format.formatPlainNumber(value)
+      : (value?.invalidText ?? ''),
+  );
+  const parseText = typedText =>
+    parseTypedNumber(typedText, {
+      decimalSeparator: format.decimalSeparator,
+      allowsGrouping,
+    });
+
+  function changeText(nextText) {
+    const nextValue =
+      nextText.trim() === ''
+        ? null
+        : (parseText(nextText).value ?? { invalidText: nextText });
+    setText(nextText, JSON.stringify(nextValue));
+    onChange(nextValue);
+  }
+
+  function describeInvalidText({ invalidText }) {
+    if (parseText(invalidText).error !== 'ambiguous') {
+      return t('common.invalidNumber');
+    }
+    return t('common.ambiguousNumber', {
+      whole: invalidText.replace(/\D/g, ''),
+      decimal: invalidText.replace(/[.,]/, format.decimalSeparator),
+    });
+  }
+
+  const hasTypedSymbol = /[^\d\s.,'’-]/.test(text);
+  return (
+    <LabeledInput
+      value={text}
+      onChange={changeText}
+      prefix={currency && !hasTypedSymbol && format.getCurrencySymbol(currency)}
+      error={value?.invalidText ? describeInvalidText(value) : error}
+      inputMode="decimal"
+      inputAccessoryViewButtonLabel={t('common.done')}
+      autoCorrect={false}
+      selectTextOnFocus
+      {...props}
+    />
+  );
+}

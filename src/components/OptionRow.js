@@ -1,0 +1,54 @@
+import { View } from 'react-native';
+import { createStylesHook, radii, spacing } from '../theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+/** One choice of a group, with a check mark when it is selected. */
+export function OptionRow({
+  label,
+  caption,
+  detail,
+  badge,
+  isSelected,
+  ...props
+}) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      style={[styles.row, isSelected && styles.selected]}
+      {...props}
+    >
+      <View style={styles.body}>
+        <AppText variant="strong" color={isSelected ? 'accentText' : 'text'}>
+          {label}
+        </AppText>
+        {caption ? (
+          <AppText variant="caption" color="secondaryText">
+            {caption}
+          </AppText>
+        ) : null}
+      </View>
+      {badge}
+      {detail ? <AppText variant="figure">{detail}</AppText> : null}
+      {isSelected && <Icon name="check-circle" color="accentText" />}
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: 48,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+  },
+  selected: { backgroundColor: colors.tint },
+  body: { flex: 1, gap: 2 },
+}));

@@ -1,0 +1,67 @@
+import { View } from 'react-native';
+import { createStylesHook, radii, spacing } from '../theme';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+/** `isProminent` fills the selected segment with the accent colour. */
+export function SegmentedControl({
+  label,
+  options,
+  value,
+  onChange,
+  isProminent,
+  style,
+}) {
+  const styles = useStyles();
+  const selectedStyle = isProminent ? styles.prominent : styles.selected;
+  const selectedColor = isProminent ? 'onAccent' : 'text';
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => isSelected || onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && selectedStyle]}>
+              <AppText
+                variant="action"
+                color={isSelected ? selectedColor : 'secondaryText'}
+                style={styles.label}
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  track: {
+    flexDirection: 'row',
+    maxWidth: '100%',
+    paddingHorizontal: 3,
+    borderRadius: radii.control,
+    backgroundColor: colors.muted,
+  },
+  target: { flexGrow: 1, flexShrink: 1, paddingVertical: 3 },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.control - 3,
+  },
+  selected: {
+    backgroundColor: colors.raised,
+    boxShadow: `0 1px 4px ${colors.shadow}, 0 1px 2px ${colors.shadow}`,
+  },
+  prominent: { backgroundColor: colors.accentFill },
+  label: { textAlign: 'center' },
+}));

@@ -1,0 +1,3 @@
+export { createI18n } from './createI18n';
+export { LanguageProvider, useFormat } from './LanguageProvider';
+export { useTextContext } from './useTextContext';
