@@ -1,9 +1,8 @@
-/**
- * @format
- */
-
 import { AppRegistry } from 'react-native';
-import App from './App';
 import { name as appName } from './app.json';
+import { App } from './src/App';
+import { createServices } from './src/services/createServices';
 
-AppRegistry.registerComponent(appName, () => App);
+const services = createServices();
+
+AppRegistry.registerComponent(appName, () => () => <App services={services} />);
