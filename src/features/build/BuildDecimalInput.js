@@ -1,0 +1,6 @@
+import { DecimalInput } from '../../components';
+import { useBuildField } from './useBuildField';
+
+export function BuildDecimalInput({ field, ...props }) {
+  return <DecimalInput {...useBuildField(field)} {...props} />;
+}

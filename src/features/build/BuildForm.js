@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import { FormScrollView } from '../../components';
+import { spacing } from '../../theme';
+import { BuildNotices } from './BuildNotices';
+import { CostCard } from './CostCard';
+import { CurrencyRiskCard } from './CurrencyRiskCard';
+import { OutletPricesCard } from './OutletPricesCard';
+import { PriceFooter } from './PriceFooter';
+import { ProductCard } from './ProductCard';
+import { ShippingCard } from './ShippingCard';
+
+export function BuildForm() {
+  return (
+    <View style={styles.form}>
+      <FormScrollView contentContainerStyle={styles.cards}>
+        <CostCard />
+        <ProductCard />
+        {/* Below the main inputs, so that a notice never moves them mid-entry. */}
+        <BuildNotices />
+        <ShippingCard />
+        <OutletPricesCard />
+        <CurrencyRiskCard />
+      </FormScrollView>
+      <PriceFooter />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { flex: 1 },
+  cards: { gap: spacing.md, padding: spacing.md },
+});

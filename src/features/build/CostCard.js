@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import {
+  Card,
+  CurrencyInput,
+  InputRow,
+  SegmentedControl,
+} from '../../components';
+import { setBasis, setBuyCurrency } from '../../domain/pricing';
+import { BuildDecimalInput } from './BuildDecimalInput';
+import { BuildDiscountsInput } from './BuildDiscountsInput';
+import { PriceInput } from './PriceInput';
+import {
+  useBuildValue,
+  useEditBuild,
+  useFieldError,
+  useMarket,
+} from './useBuildField';
+
+const BASES = ['FOB', 'EXW'];
+
+export function CostCard() {
+  const { t } = useTranslation();
+  const editBuild = useEditBuild();
+  const basis = useBuildValue('basis');
+  const buyCurrency = useBuildValue('buyCurrency');
+  const fxRateError = useFieldError('fxRate');
+  const isForeignCurrency = buyCurrency !== useMarket().currency;
+  const isExCellars = basis === 'EXW';
+
+  return (
+    <Card
+      icon="cash-multiple"
+      title={t('build.cost')}
+      accessory={
+        <SegmentedControl
+          label={t('build.basis')}
+          options={BASES.map(value => ({
+            value,
+            label: t(`product.basis.${value}`),
+          }))}
+          value={basis}
+          onChange={value =>
+            editBuild((build, context) => setBasis(build, value, context))
+          }
+        />
+      }
+    >
+      <InputRow weights={[7, 3]}>
+        <PriceInput />
+        <CurrencyInput
+          value={buyCurrency}
+          onChange={value =>
+            editBuild((build, context) => setBuyCurrency(build, value, context))
+          }
+        />
+      </InputRow>
+      {(isExCellars || isForeignCurrency) && (
+        <InputRow>
+          {isExCellars && (
+            <BuildDecimalInput
+              field="freightToPort"
+              label={t('build.freightToPort')}
+              currency={buyCurrency}
+              suffix={t('common.perCase')}
+            />
+          )}
+          {isForeignCurrency && (
+            <BuildDecimalInput
+              field="fxRate"
+              label={buyCurrency}
+              error={fxRateError}
+            />
+          )}
+        </InputRow>
+      )}
+      <BuildDiscountsInput />
+    </Card>
+  );
+}

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Icon, Touchable } from '../../components';
+import { createStylesHook, spacing } from '../../theme';
+import { usePro } from '../pro';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
+
+const LABEL_MAX_FONT_SCALE = 1.2;
+
+export function FooterActions() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { requirePro } = usePro();
+  const saveBuild = () => requirePro('history');
+
+  // With the keyboard open, a small phone needs this room for the inputs.
+  if (useIsKeyboardVisible()) {
+    return null;
+  }
+
+  const actions = [
+    ['details', 'format-list-numbered', () => navigation.navigate('Details')],
+    ['target', 'crosshairs', () => navigation.navigate('Target')],
+    ['rates', 'bank-outline', () => navigation.navigate('Rates')],
+    [
+      'deals',
+      'tag-outline',
+      () => requirePro('deals') && navigation.navigate('Deals'),
+    ],
+    ['save', 'bookmark-outline', saveBuild],
+  ];
+  return (
+    <View style={styles.row}>
+      {actions.map(([name, icon, onPress]) => (
+        <Touchable
+          key={name}
+          aria-label={t(`build.actions.${name}`)}
+          onPress={onPress}
+          style={styles.action}
+        >
+          <Icon name={icon} size={16} color="footerAccent" />
+          <AppText
+            variant="small"
+            color="onFooter"
+            maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
+            style={styles.label}
+          >
+            {t(`build.actions.${name}`)}
+          </AppText>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  row: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    borderTopWidth: 1,
+    borderTopColor: colors.footerBorder,
+  },
+  action: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.xs,
+  },
+  label: { fontSize: 12 },
+}));

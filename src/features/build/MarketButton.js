@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText, HeaderTitle, Icon, Touchable } from '../../components';
+import { getMarketName } from '../../domain/pricing';
+import { useTextContext } from '../../i18n';
+import { getModeKey } from './getModeKey';
+import { useBuildValue, useMarket } from './useBuildField';
+
+/** The Build screen's title, which opens the market selector. */
+export function MarketButton() {
+  const text = useTextContext();
+  const market = useMarket();
+  const productName = useBuildValue('productName').trim();
+  const marketName = getMarketName(market, text);
+  const modeName = text.t(
+    `product.mode.${getModeKey(useBuildValue('mode'), market)}`,
+  );
+  return (
+    <Touchable
+      aria-label={text.t('build.changeMarket', { market: marketName })}
+    >
+      <HeaderTitle>{productName || text.t('build.newBuild')}</HeaderTitle>
+      <View style={styles.marketLine}>
+        <Icon name="map-marker" size={14} color="accentText" />
+        <AppText
+          variant="action"
+          color="accentText"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          style={styles.marketName}
+        >
+          {marketName} · {modeName}
+        </AppText>
+        <Icon name="chevron-down" size={16} color="accentText" />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  marketLine: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  marketName: { flexShrink: 1 },
+});

@@ -1,0 +1,115 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText, ContextMenu, RateBadge, Touchable } from '../../components';
+import { describeTier } from '../../domain/pricing';
+import { useTextContext } from '../../i18n';
+import { spacing } from '../../theme';
+import { useCopyPrice } from './useCopyPrice';
+
+// Above this many characters in the three figures, they need a smaller size.
+const MAX_FULL_SIZE_LENGTH = 24;
+const FIGURE_MAX_FONT_SCALE = 1.3;
+
+function PriceFigure({ name, label, amount, currency, isMain, isCompact }) {
+  const { t, format } = useTextContext();
+  const copyPrice = useCopyPrice();
+  const price = format.formatMoney(amount, currency);
+  const copyTitle = t(`build.copy.${name}`);
+  const copyFigure = () => copyPrice(amount, currency);
+  const sizeStyle = isMain
+    ? isCompact && styles.compactMain
+    : isCompact
+      ? styles.compactSecondary
+      : styles.secondary;
+  return (
+    <ContextMenu actions={[{ title: copyTitle, onPress: copyFigure }]}>
+      <Touchable
+        aria-label={`${copyTitle}, ${price}`}
+        onPress={copyFigure}
+        style={[styles.figure, isMain && styles.mainFigure]}
+      >
+        <AppText
+          variant="label"
+          color={isMain ? 'footerAccent' : 'onFooterSecondary'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={FIGURE_MAX_FONT_SCALE}
+        >
+          {label}
+        </AppText>
+        <AppText
+          variant="display"
+          color="onFooter"
+          maxFontSizeMultiplier={FIGURE_MAX_FONT_SCALE}
+          style={sizeStyle}
+        >
+          {price}
+        </AppText>
+      </Touchable>
+    </ContextMenu>
+  );
+}
+
+function describeOutlet(result, outlet, text) {
+  if (outlet === 'list') {
+    const multiple = text.format.formatNumber(result.list.multiple);
+    return `${text.t('common.list')} · ${multiple}×`;
+  }
+  const tier = describeTier({ ...result.tiers[0], name: '' }, text);
+  return `${text.t('common.shelf')} · ${tier}`;
+}
+
+/** The case, bottle and shelf (or list) prices. A tap copies one. */
+export function PriceFigures({ result, outlet }) {
+  const text = useTextContext();
+  const { casePrice, bottlePrice, outletPrice, currency } = result;
+  const textLength = [casePrice, bottlePrice, outletPrice]
+    .map(amount => text.format.formatMoney(amount, currency))
+    .join('').length;
+  const figureProps = {
+    currency,
+    isCompact: textLength > MAX_FULL_SIZE_LENGTH,
+  };
+  return (
+    <View style={styles.row}>
+      <PriceFigure
+        name="case"
+        label={text.t('common.case')}
+        amount={casePrice}
+        {...figureProps}
+      />
+      <PriceFigure
+        name="bottle"
+        label={text.t('common.bottle')}
+        amount={bottlePrice}
+        {...figureProps}
+      />
+      <PriceFigure
+        name={outlet}
+        label={describeOutlet(result, outlet, text)}
+        amount={outletPrice}
+        isMain
+        {...figureProps}
+      />
+      {result.badge && (
+        <View style={styles.badge}>
+          <RateBadge badge={result.badge} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  figure: { justifyContent: 'flex-end' },
+  mainFigure: { alignItems: 'flex-end' },
+  secondary: { fontSize: 18, letterSpacing: 0, paddingBottom: 2 },
+  compactSecondary: { fontSize: 14, letterSpacing: 0, paddingBottom: 2 },
+  compactMain: { fontSize: 21 },
+  badge: { position: 'absolute', top: -19, left: 0 },
+});

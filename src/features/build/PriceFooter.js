@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useAppStore } from '../../stores/AppContext';
+import { createStylesHook, radii, spacing } from '../../theme';
+import { FooterActions } from './FooterActions';
+import { NoPriceMessage } from './NoPriceMessage';
+import { PriceFigures } from './PriceFigures';
+
+function FooterPrices({ onEnterRate }) {
+  const { input, result } = useAppStore('pricing');
+  if (!result) {
+    return null;
+  }
+  return result.ok ? (
+    <PriceFigures result={result} outlet={input.build.outlet} />
+  ) : (
+    <NoPriceMessage
+      result={result}
+      marketId={input.market.id}
+      onEnterRate={onEnterRate}
+    />
+  );
+}
+
+export function PriceFooter() {
+  const styles = useStyles();
+  const [, setMissingRateId] = useState(null);
+  return (
+    <View style={styles.footer}>
+      <View style={styles.prices}>
+        <FooterPrices onEnterRate={setMissingRateId} />
+      </View>
+      <FooterActions />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  footer: {
+    marginHorizontal: spacing.sm,
+    marginBottom: spacing.sm,
+    paddingHorizontal: 14,
+    borderRadius: radii.card,
+    backgroundColor: colors.footer,
+    boxShadow: `0 -4px 14px ${colors.shadow}, 0 4px 12px ${colors.shadow}`,
+  },
+  prices: {
+    justifyContent: 'center',
+    minHeight: 66,
+    paddingTop: 10,
+    paddingBottom: spacing.sm,
+  },
+}));

@@ -1,0 +1,18 @@
+import { showToast } from '../../components';
+import { useTextContext } from '../../i18n';
+import { useServices } from '../../stores/AppContext';
+
+/** Returns a function that copies a price as a bare number, ready for a cell. */
+export function useCopyPrice() {
+  const { t, format } = useTextContext();
+  const { clipboard } = useServices();
+  return async function copyPrice(amount, currency) {
+    try {
+      await clipboard.copyText(format.formatPlainNumber(amount));
+      const price = format.formatMoney(amount, currency);
+      showToast({ message: t('build.copied', { price }) });
+    } catch {
+      showToast({ message: t('build.copyFailed'), isError: true });
+    }
+  };
+}

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { Card, ListRow, MessageView, RateBadge } from '../../components';
+import { useTextContext } from '../../i18n';
+import { ResultNotices } from '../build/BuildNotices';
+import { describeNoPrice } from '../build/describeNoPrice';
+import { describeOutletPrices } from '../build/describeOutletPrices';
+import { withDeferredPricing } from '../build/withDeferredPricing';
+import { ProLockedView } from '../pro';
+import { BreakdownCard } from './BreakdownCard';
+import { StepsCard } from './StepsCard';
+
+function Details({ input, result }) {
+  const text = useTextContext();
+  const { t, format } = text;
+  const [, setOpenRateId] = useState(null);
+
+  if (result.needsPro) {
+    return <ProLockedView feature="controlStates" />;
+  }
+  if (!result.ok) {
+    return (
+      <MessageView
+        icon="format-list-numbered"
+        title={t('details.noPrice')}
+        message={describeNoPrice(result, text)}
+      />
+    );
+  }
+
+  const getSteps = scope => result.steps.filter(step => step.scope === scope);
+  return (
+    <>
+      <BreakdownCard result={result} outlet={input.build.outlet} />
+      <ResultNotices />
+      <StepsCard
+        icon="format-list-numbered"
+        title={t('details.caseSteps')}
+        steps={getSteps('case')}
+        onOpenRate={setOpenRateId}
+      />
+      <StepsCard
+        icon="bottle-wine-outline"
+        title={t('details.bottleSteps')}
+        steps={getSteps('bottle')}
+        onOpenRate={setOpenRateId}
+      />
+      <Card icon="storefront-outline" title={t('details.profits')} isList>
+        {describeOutletPrices(result, input.build, text).map(row => (
+          <ListRow
+            key={row.key}
+            title={row.title}
+            caption={row.caption}
+            badge={<RateBadge badge={row.badge} />}
+            value={format.formatMoney(row.price, result.currency)}
+          />
+        ))}
+      </Card>
+    </>
+  );
+}
+
+export const DetailsContent = withDeferredPricing(Details);

@@ -1,0 +1,36 @@
+import { StatusBar, useColorScheme } from 'react-native';
+import { LanguageProvider } from '../../i18n';
+import { useAppStore, useServices } from '../../stores/AppContext';
+import { getAvailableThemeId, ThemeProvider } from '../../theme';
+import { usePro } from '../pro';
+
+/** Applies the language, appearance and theme settings to `children`. */
+export function PreferencesProvider({ children }) {
+  const services = useServices();
+  const locale = useAppStore('settings', state => state.settings.locale);
+  const appearance = useAppStore(
+    'settings',
+    state => state.settings.appearance,
+  );
+  const theme = useAppStore('settings', state => state.settings.theme);
+  const { isPro } = usePro();
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = appearance === 'system' ? systemScheme : appearance;
+
+  return (
+    <LanguageProvider
+      language={locale === 'system' ? services.locale.getLanguage() : locale}
+      {...services.locale.getNumberSeparators()}
+    >
+      <ThemeProvider
+        themeId={getAvailableThemeId(theme, isPro)}
+        scheme={scheme}
+      >
+        <StatusBar
+          barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
+        />
+        {children}
+      </ThemeProvider>
+    </LanguageProvider>
+  );
+}

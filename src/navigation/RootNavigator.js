@@ -1,0 +1,25 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { STACK_ROUTES } from './routes';
+import { TabNavigator } from './TabNavigator';
+import { useNavigationTheme } from './useNavigationTheme';
+
+const Stack = createNativeStackNavigator();
+
+const SCREEN_OPTIONS = { headerShown: false };
+
+export function RootNavigator() {
+  return (
+    <NavigationContainer
+      theme={useNavigationTheme()}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {STACK_ROUTES.map(({ name, component }) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,26 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { TAB_ROUTES } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator();
+
+const SCREEN_OPTIONS = { headerShown: false };
+
+function renderTabBar({ state, navigation }) {
+  return (
+    <TabBar
+      activeName={state.routes[state.index].name}
+      onSelect={name => navigation.navigate(name)}
+    />
+  );
+}
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
+      {TAB_ROUTES.map(({ name, component }) => (
+        <Tab.Screen key={name} name={name} component={component} />
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FormScrollView, IconButton, Screen } from '../components';
+import { BuildForm } from '../features/build/BuildForm';
+import { MarketButton } from '../features/build/MarketButton';
+import { OutletSwitch } from '../features/build/OutletSwitch';
+import { useStartNewBuild } from '../features/build/useStartNewBuild';
+import { DetailsContent } from '../features/details/DetailsContent';
+import { useAppStore } from '../stores/AppContext';
+import { spacing, useLayout } from '../theme';
+
+export function BuildScreen() {
+  const { t } = useTranslation();
+  const { isWide } = useLayout();
+  const startNewBuild = useStartNewBuild();
+  const hasMarket = useAppStore('build', state => state.market !== null);
+  if (!hasMarket) {
+    return null;
+  }
+  return (
+    <Screen
+      isScrollable={false}
+      isFullWidth
+      titleContent={<MarketButton />}
+      headerContent={!isWide && <OutletSwitch />}
+      actions={
+        <>
+          {isWide && <OutletSwitch style={styles.outletSwitch} />}
+          <IconButton
+            icon="plus"
+            label={t('build.newBuild')}
+            onPress={startNewBuild}
+          />
+        </>
+      }
+    >
+      <View style={styles.columns}>
+        <BuildForm />
+        {isWide && (
+          <FormScrollView
+            style={styles.detailsColumn}
+            contentContainerStyle={styles.details}
+          >
+            <DetailsContent />
+          </FormScrollView>
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  outletSwitch: { minWidth: 260 },
+  columns: { flex: 1, flexDirection: 'row' },
+  detailsColumn: { flex: 1 },
+  details: {
+    flexGrow: 1,
+    gap: spacing.md,
+    padding: spacing.md,
+    paddingLeft: spacing.xs,
+  },
+});
