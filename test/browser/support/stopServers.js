@@ -1,0 +1,3 @@
+module.exports = function stopServers() {
+  global.previewServerProcess.disconnect();
+};

@@ -1,0 +1,11 @@
+/** Key-value storage in memory. `entries` is its initial content. */
+export function createStorageFake(entries = {}) {
+  const values = new Map(Object.entries(entries));
+  return {
+    getString: key => values.get(key),
+    setString: (key, value) => values.set(key, value),
+    removeKey: key => values.delete(key),
+    listKeys: () => [...values.keys()],
+    getEntries: () => Object.fromEntries(values),
+  };
+}
