@@ -24,6 +24,16 @@ const NATIVE_PACKAGES = [
   'react-native-vision-camera',
 ];
 
+const TEXT_PROP = '/(label|title|hint|caption|message|placeholder|suffix)$/i';
+const WORD_LITERAL = 'Literal[value=/[a-z]{2}/i]';
+const UI_STRING_SELECTORS = [
+  'JSXText[value=/[a-z]/i]',
+  `JSXElement > JSXExpressionContainer > ${WORD_LITERAL}`,
+  `JSXAttribute[name.name=${TEXT_PROP}] > ${WORD_LITERAL}`,
+  `JSXAttribute[name.name=${TEXT_PROP}] > JSXExpressionContainer > ${WORD_LITERAL}`,
+  `Property[key.name=${TEXT_PROP}] > ${WORD_LITERAL}.value`,
+];
+
 const TEST_FILES = ['*.test.js'];
 const HERMES_MESSAGE = 'Hermes does not provide this built-in.';
 
@@ -69,7 +79,6 @@ function createLayerOverride(directories, layerIndex) {
 module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
-  plugins: ['i18next'],
   env: { es2022: true },
   ignorePatterns: ['/dist', '/coverage', '/android', '/ios'],
   rules: {
@@ -77,10 +86,10 @@ module.exports = {
     'react/react-in-jsx-scope': 'off',
   },
   overrides: [
+    { files: ['*.js'], parser: 'hermes-eslint' },
     {
-      files: ['*.js', '*.mjs', '*.cjs'],
-      parser: 'hermes-eslint',
-      parserOptions: { sourceType: 'module' },
+      files: ['*.mjs'],
+      parserOptions: { ecmaVersion: 2022, sourceType: 'module' },
     },
     {
       files: ['scripts/**', 'dev/**', 'test/**', ...TEST_FILES],
@@ -95,21 +104,12 @@ module.exports = {
       files: ['src/**', 'index.js'],
       excludedFiles: TEST_FILES,
       rules: {
-        'i18next/no-literal-string': [
+        'no-restricted-syntax': [
           'error',
-          {
-            mode: 'jsx-only',
-            'jsx-attributes': {
-              include: [
-                '.*[lL]abel',
-                '.*[tT]itle',
-                '.*[hH]int',
-                'caption',
-                'message',
-                'placeholder',
-              ],
-            },
-          },
+          ...UI_STRING_SELECTORS.map(selector => ({
+            selector,
+            message: 'Put UI text in src/i18n and use t().',
+          })),
         ],
         'react-native/no-color-literals': 'error',
         'no-restricted-globals': [

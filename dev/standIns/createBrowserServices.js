@@ -29,7 +29,6 @@ export function createBrowserServices({
     clock: createClockStandIn(date),
     ContextMenuView,
     fileDrops: createFileDropsStandIn(),
-    installation: { getInstallationId: async () => `preview-${profile}` },
     links: {
       ...createLinks(),
       openSystemSettings: async () => console.info('Open system settings'),

@@ -15,6 +15,7 @@ export function ChoiceInput({
   value,
   onChange,
   placeholder,
+  SheetComponent = OptionSheet,
   ...frameProps
 }) {
   const { t } = useTranslation();
@@ -38,7 +39,7 @@ export function ChoiceInput({
         </AppText>
         <Icon name="chevron-down" color="secondaryText" />
       </Touchable>
-      <OptionSheet
+      <SheetComponent
         isOpen={isOpen}
         title={label}
         options={options}

@@ -6,6 +6,7 @@ import { Touchable } from './Touchable';
 
 /** One choice of a group, with a check mark when it is selected. */
 export function OptionRow({
+  leading,
   label,
   caption,
   detail,
@@ -22,6 +23,7 @@ export function OptionRow({
       style={[styles.row, isSelected && styles.selected]}
       {...props}
     >
+      {leading}
       <View style={styles.body}>
         <AppText variant="strong" color={isSelected ? 'accentText' : 'text'}>
           {label}

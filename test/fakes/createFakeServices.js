@@ -33,7 +33,6 @@ export function createFakeServices({ isPro, date, language = 'en' } = {}) {
     billing: createBillingFake({ isPro }),
     clipboard: createClipboardFake(),
     clock: createClockFake(date),
-    installation: { getInstallationId: async () => 'test-device' },
     links: {
       openUrl: jest.fn(async () => {}),
       openSystemSettings: jest.fn(async () => {}),
