@@ -101,7 +101,7 @@ module.exports = {
       env: { browser: true },
     },
     {
-      files: ['src/**', 'index.js'],
+      files: ['src/**', './index.js'],
       excludedFiles: TEST_FILES,
       rules: {
         'no-restricted-syntax': [
@@ -134,7 +134,7 @@ module.exports = {
       },
     },
     createImportOverride(['src/**'], [toolingImports, nativeImports]),
-    createImportOverride(['src/services/**', 'index.js'], [toolingImports]),
+    createImportOverride(['src/services/**', './index.js'], [toolingImports]),
     ...LAYERS.map(createLayerOverride),
   ],
 };
