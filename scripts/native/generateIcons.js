@@ -1,7 +1,8 @@
 // Renders assets/icon.svg into the icon files of both native projects.
+require('../registerBabel');
 const fs = require('node:fs');
 const path = require('node:path');
-const { chromium } = require('playwright-core');
+const { launchBrowser } = require('../../test/browser/support/launchBrowser');
 const { ROOT_DIRECTORY, readText } = require('./project');
 
 const ANDROID_RESOURCES = 'android/app/src/main/res';
@@ -73,9 +74,7 @@ function writeAdaptiveForeground() {
 
 async function generateIcons() {
   writeAdaptiveForeground();
-  const browser = await chromium.launch({
-    executablePath: '/usr/bin/chromium',
-  });
+  const browser = await launchBrowser();
   try {
     const page = await browser.newPage();
     for (const image of IMAGES) {
