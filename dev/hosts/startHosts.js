@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { createSyncHandler } from '../syncHost/createSyncHandler';
 import { handleEcbRequest } from './ecbHost';
 import { handleRateSetRequest } from './rateSetHost';
 
@@ -19,6 +20,7 @@ export async function startHosts({ port }) {
   const handlersByPrefix = {
     ecb: handleEcbRequest,
     rates: handleRateSetRequest,
+    sync: createSyncHandler(),
   };
   const requestPaths = [];
 

@@ -10,6 +10,8 @@ const SCOPE_FIELDS = [
   'origins',
   'outlet',
   'optionId',
+  'exceptOptionId',
+  'component',
   'abvAbove',
   'abvFrom',
   'abvBelow',

@@ -1,1 +1,3 @@
-export const RATES_ROUTES = [];
+import { RatesScreen } from '../../screens/RatesScreen';
+
+export const RATES_ROUTES = [{ name: 'Rates', component: RatesScreen }];

@@ -1,0 +1,55 @@
+import {
+  describeRateAmount,
+  describeRateOption,
+  describeRateSource,
+  describeSchedule,
+} from '../../domain/pricing';
+
+export function describeRowTitle({ schedule, option }, text) {
+  return option
+    ? describeRateOption(option, text)
+    : describeSchedule(schedule, text);
+}
+
+/** Returns the amounts that stack in the row, or the reason that it has none. */
+export function describeRowAmount(row, text) {
+  if (row.status === 'missing' || row.rates.length === 0) {
+    return text.t(
+      row.status === 'missing' ? 'rates.missing' : 'rates.notApplicable',
+    );
+  }
+  return row.rates.map(rate => describeRateAmount(rate, text)).join(' + ');
+}
+
+export function describeRowCost({ costPerCase }, currency, { format }) {
+  return costPerCase === null
+    ? null
+    : format.formatMoney(costPerCase, currency);
+}
+
+/** Returns the source, the source's own date and the check date of each official rate. */
+export function describeRowProvenance({ rates }, text) {
+  const lines = rates
+    .filter(rate => !rate.isOverride)
+    .map(rate => {
+      const { source, sourceDate, checked } = describeRateSource(rate, text);
+      return [source, sourceDate, checked].filter(Boolean).join(' · ');
+    });
+  return [...new Set(lines)].join('\n');
+}
+
+/** Returns the case that costs are quoted for: 'Wine · 12 × 750 ml · 12.5%'. */
+export function describeCase({ category, units, sizeMl, abv }, { t, format }) {
+  const hasPack = Number.isInteger(units) && Number.isInteger(sizeMl);
+  return [
+    t(`product.category.${category}`),
+    hasPack && format.formatPack({ units, sizeMl }),
+    typeof abv === 'string' && format.formatPercent(abv),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function describeJurisdiction({ country, state }, { t }) {
+  return t(state ? `regions.${state}` : `countries.${country}`);
+}
