@@ -1,1 +1,7 @@
-export const MARKETS_ROUTES = [];
+import { MarketsScreen } from '../../screens/MarketsScreen';
+import { NewMarketScreen } from '../../screens/NewMarketScreen';
+
+export const MARKETS_ROUTES = [
+  { name: 'Markets', component: MarketsScreen },
+  { name: 'NewMarket', component: NewMarketScreen },
+];
