@@ -1,0 +1,99 @@
+import { formulaArithmetic } from './arithmetic/formulaArithmetic';
+import { mapTerms } from './model/cells';
+import { evaluateBuild } from './priceBuild';
+import { listResultBadges } from './result/badges';
+import { createTextGetter } from './result/listSteps';
+import {
+  describeRateScope,
+  describeRateSource,
+  describeRateUnit,
+} from './text/describeRates';
+import { describeLabel } from './text/describeSteps';
+
+const toPlaceholder = cell => formulaArithmetic.parse(`{${cell.id}}`);
+
+/** Replaces each `{cellId}` in a formula with `getReference(cellId)`. */
+export function resolveFormula(formula, getReference) {
+  return formula.replace(/\{([^}]+)\}/g, (placeholder, cellId) =>
+    getReference(cellId),
+  );
+}
+
+function describeCell(cell, build, text) {
+  const { t } = text;
+  let label =
+    cell.id === 'price'
+      ? t(`pricing.spreadsheet.price.${build.basis}.${build.priceUnit}`)
+      : describeLabel(cell.label, text);
+  if (cell.unit) {
+    label = `${label} (${describeRateUnit(cell.unit, text)})`;
+  }
+  if (cell.isSubtotal) {
+    label = t('pricing.spreadsheet.subtotal', { label });
+  }
+  return cell.id.startsWith('otherOutlet.')
+    ? t(`pricing.spreadsheet.otherOutlet.${build.outlet}`, { label })
+    : label;
+}
+
+function describeSource(rate, text) {
+  const { source, sourceDate, checked } = describeRateSource(rate, text);
+  return [source, sourceDate, checked].filter(Boolean).join(' · ');
+}
+
+function getRole(cell) {
+  if (cell.operation) {
+    return 'formula';
+  }
+  return cell.rate ? 'rate' : 'input';
+}
+
+/** Returns the labelled cells of a build, whose formulas come from the operations that price it. */
+export function createSpreadsheetModel(input, text) {
+  const { model, getValue, errors } = evaluateBuild(input);
+  if (errors) {
+    return { ok: false, errors };
+  }
+  const getText = createTextGetter(getValue);
+  const { cells } = model.cellList;
+  const tierPrices = model.tiers.map(tier => tier.price.id);
+  const officialRateCells = cells.filter(
+    cell => cell.rate && cell.rate.sourceKind !== 'user',
+  );
+  return {
+    ok: true,
+    currency: input.market.currency,
+    badge: listResultBadges(model.plan, input)[0] ?? null,
+    fixedBands: Array.from(
+      new Set(
+        officialRateCells.map(
+          cell =>
+            `${describeLabel(cell.label, text)}: ${describeRateScope(cell.rate, text)}`,
+        ),
+      ),
+    ),
+    cells: cells.map(cell => ({
+      id: cell.id,
+      role: getRole(cell),
+      label: describeCell(cell, input.build, text),
+      note: cell.rate ? describeSource(cell.rate, text) : '',
+      value: getText(cell),
+      valueType: cell.valueType,
+      currency: cell.currency,
+      isPerProduct: cell.isPerProduct ?? Boolean(cell.operation),
+      formula: cell.operation
+        ? cell.operation.calculate(
+            formulaArithmetic,
+            mapTerms(cell.terms, toPlaceholder),
+          ).text
+        : null,
+    })),
+    outputs: {
+      casePrice: model.casePrice.id,
+      bottlePrice: model.bottlePrice.id,
+      shelfPrice: tierPrices[0],
+      listPrice: model.list.price.id,
+      tierPrices,
+    },
+  };
+}

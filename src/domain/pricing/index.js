@@ -1,0 +1,105 @@
+export {
+  createBuild,
+  createBuildInMarket,
+  getDefaultServingMl,
+  setCategory,
+} from './builds/createBuild';
+export {
+  applySupplierTerms,
+  followMarketMode,
+  moveBuildToMarket,
+  setBasis,
+  setBuyCurrency,
+  setExchangeRate,
+  setMode,
+  setOrigin,
+} from './builds/editBuild';
+export { findExchangeRate } from './builds/exchangeRates';
+export { validateBuild, validateDeal } from './builds/validateBuild';
+export { checkNumber, checkOptionalNumber } from './checkNumber';
+export {
+  CATEGORIES,
+  COST_STARTS,
+  DEFAULT_ABV,
+  LIMITS,
+  MAX_DEALS,
+  MAX_DISCOUNTS,
+  MAX_TIERS,
+  ORIGIN_COUNTRIES,
+  PRICE_ENDINGS,
+  PRODUCT_TYPES,
+  PURCHASE_CURRENCIES,
+  STEP_KINDS,
+} from './constants';
+export { createListPricer, createRowBuild } from './createListPricer';
+export {
+  createSpreadsheetModel,
+  resolveFormula,
+} from './createSpreadsheetModel';
+export {
+  CONTROL_FORMULA_STATES,
+  ESTIMATE_STATES,
+  getMarketCurrency,
+  getStateType,
+  listRegions,
+  MARKET_COUNTRIES,
+} from './jurisdictions';
+export { listRateRows } from './listRateRows';
+export {
+  createMarket,
+  createTier,
+  getCostStart,
+  setCostStart,
+} from './markets/createMarket';
+export { listControlInputs } from './markets/listControlInputs';
+export {
+  applyDefaultRates,
+  applySchedule,
+  listMarketScheduleIds,
+  removeSchedule,
+  setRateOption,
+} from './markets/marketSchedules';
+export {
+  addStep,
+  canRemoveStep,
+  getWholesaleMargin,
+  listStepUnits,
+  moveStep,
+  removeStep,
+  updateStep,
+} from './markets/marketSteps';
+export { resetRateOverride, setRateOverride } from './markets/rateOverrides';
+export { setJurisdiction } from './markets/setJurisdiction';
+export { validateMarket, validateRateAmount } from './markets/validateMarket';
+export { getFxSensitivity, getUpcomingChanges } from './outlook';
+export { needsControlFormula } from './plan/planStateControl';
+export { priceBuild } from './priceBuild';
+export { findDeal } from './result/priceDeals';
+export { BuildSchema, MarketSchema } from './schemas';
+export { listPricePoints } from './targets/listPricePoints';
+export { solveTarget } from './targets/solveTarget';
+export { applySolution } from './targets/targetVariables';
+export {
+  describeError,
+  describeErrorWithField,
+  describeNotice,
+  describeTargetFailure,
+  describeUpcomingChange,
+} from './text/describeMessages';
+export {
+  describeBadge,
+  describeRateAmount,
+  describeRateOption,
+  describeRateScope,
+  describeRateSource,
+  describeRateUnit,
+  describeSchedule,
+  getMarketName,
+} from './text/describeRates';
+export {
+  describeBreakdownPart,
+  describeMarketStep,
+  describeStep,
+  describeTier,
+} from './text/describeSteps';
+export { RATE_UNITS } from '../rates';

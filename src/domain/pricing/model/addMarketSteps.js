@@ -1,0 +1,280 @@
+import { STEP_SCHEDULE_RULES } from '../stepScheduleRules';
+import {
+  addBuildInput,
+  addRateInput,
+  createLabel,
+  createScheduleLabel,
+  getValueType,
+} from './inputCells';
+import { OPERATIONS } from './operations';
+
+const GROUPS_BY_STEP_KIND = {
+  freight: 'freight',
+  duty: 'tax',
+  excise: 'tax',
+  tax: 'tax',
+  markup: 'distributor',
+  margin: 'distributor',
+  depletion: 'product',
+};
+
+export function createStepLabel(step) {
+  const key =
+    step.isWholesaleMargin && step.kind === 'margin'
+      ? 'pricing.labels.wholesaleMargin'
+      : `pricing.stepKinds.${step.kind}`;
+  return { key, name: step.name };
+}
+
+function describePlannedStep({ step, schedule, skippedBecause }, rate) {
+  return {
+    id: rate?.component
+      ? `step.${step.id}.${rate.component}`
+      : `step.${step.id}`,
+    stepId: step.id,
+    label: schedule ? createScheduleLabel(schedule) : createStepLabel(step),
+    group: GROUPS_BY_STEP_KIND[step.kind],
+    rateId: step.rateId,
+    rates: rate ? [rate] : [],
+    skippedBecause,
+  };
+}
+
+/** Returns the cell of the amount that `rateCell` charges on one case. */
+function addCharge(
+  { chain, quantities },
+  description,
+  rateCell,
+  { getBase, schedule, duty },
+) {
+  if (rateCell.unit === 'perCase') {
+    return rateCell;
+  }
+  const addFormula = (operation, terms) =>
+    chain.addFormula({
+      id: `${description.id}.charge`,
+      label: description.label,
+      operation,
+      terms,
+    });
+  if (rateCell.unit !== 'percent') {
+    return addFormula(OPERATIONS.quantityCharge, {
+      quantity: quantities.getCaseQuantity(rateCell.unit, schedule),
+      rate: rateCell,
+    });
+  }
+  return duty
+    ? addFormula(OPERATIONS.percentLessDuty, {
+        base: getBase(),
+        rate: rateCell,
+        duty,
+      })
+    : addFormula(OPERATIONS.percentCharge, { base: getBase(), rate: rateCell });
+}
+
+/** Returns the cell of all that the schedules of `kinds` charge, wherever their steps are. */
+function addChargeTotal(context, id, kinds) {
+  const amounts = context.plan.steps
+    .filter(planned => kinds.includes(planned.schedule?.kind))
+    .flatMap(planned =>
+      planned.rates.map(rate => addRateCharge(context, planned, rate)),
+    );
+  if (amounts.length === 0) {
+    return context.chain.cellList.addCell({
+      id: context.chain.prefix + id,
+      label: createLabel(id),
+      text: '0',
+    });
+  }
+  return amounts.length === 1
+    ? amounts[0]
+    : context.chain.addFormula({
+        id,
+        label: createLabel(id),
+        operation: OPERATIONS.sum,
+        terms: { amounts },
+      });
+}
+
+/** The customs value is the subtotal before the first freight or customs step. */
+function fixCustomsValue(context) {
+  context.customsValue ??= context.chain.subtotal;
+  return context.customsValue;
+}
+
+function getPercentBase(context, percentBase) {
+  switch (percentBase) {
+    case 'customsValue':
+      return fixCustomsValue(context);
+    case 'netFob':
+      return context.netFob;
+    case 'stateExciseAndCaseFee':
+      return addChargeTotal(context, 'surtaxBase', ['stateExcise', 'caseFee']);
+    default:
+      return context.chain.subtotal;
+  }
+}
+
+function addRateCharge(context, planned, rate) {
+  const { schedule } = planned;
+  return addCharge(
+    context,
+    describePlannedStep(planned, rate),
+    addRateInput(context.chain, schedule, rate),
+    {
+      schedule,
+      getBase: () =>
+        getPercentBase(context, STEP_SCHEDULE_RULES[schedule.kind].percentBase),
+      duty:
+        rate.isInclusiveOfDuty &&
+        addChargeTotal(context, 'dutyTotal', ['customsDuty']),
+    },
+  );
+}
+
+function addRateStep(context, planned, rate) {
+  const { chain } = context;
+  const rule = STEP_SCHEDULE_RULES[planned.schedule.kind];
+  const description = describePlannedStep(planned, rate);
+  if (rule.stage === 'customs') {
+    fixCustomsValue(context);
+  }
+  if (rule.isShareOfRevenue) {
+    chain.addStep(description, OPERATIONS.margin, {
+      rate: addRateInput(chain, planned.schedule, rate),
+    });
+    return;
+  }
+  const subtotal = chain.addAmount(
+    description,
+    addRateCharge(context, planned, rate),
+    rule.isCredit,
+  );
+  if (rule.isCredit) {
+    context.guards.push({ cell: subtotal, field: 'price' });
+  }
+}
+
+function addBuildStep({ chain, build, guards }, planned) {
+  const isCredit = planned.step.kind === 'depletion';
+  const field = isCredit ? 'depletionPerCase' : 'freightPerCase';
+  const subtotal = chain.addAmount(
+    describePlannedStep(planned),
+    addBuildInput(chain.cellList, build, field),
+    isCredit,
+  );
+  if (isCredit) {
+    guards.push({ cell: subtotal, field });
+  }
+}
+
+function addUserStep(context, planned) {
+  const { chain } = context;
+  const { step } = planned;
+  const description = describePlannedStep(planned);
+  const rate = chain.cellList.addCell({
+    id: `value.${step.id}`,
+    label: description.label,
+    text: step.value ?? '0',
+    valueType: getValueType(step.unit),
+    unit: step.unit,
+  });
+  if (step.kind === 'margin') {
+    const cost = chain.subtotal;
+    context.lastMargin = {
+      stepId: step.id,
+      rate,
+      cost,
+      price: chain.addStep(description, OPERATIONS.margin, { rate }),
+    };
+  } else if (step.kind === 'markup' && step.unit === 'percent') {
+    chain.addStep(description, OPERATIONS.markup, { rate });
+  } else {
+    const getBase = () =>
+      getPercentBase(
+        context,
+        step.kind === 'duty' ? 'customsValue' : 'subtotal',
+      );
+    chain.addAmount(
+      description,
+      addCharge(context, description, rate, { getBase }),
+    );
+  }
+}
+
+function addPlannedStep(context, planned) {
+  if (planned.step.kind === 'freight') {
+    fixCustomsValue(context);
+  }
+  if (planned.skippedBecause) {
+    context.chain.skipStep(describePlannedStep(planned));
+  } else if (planned.schedule) {
+    planned.rates.forEach(rate => addRateStep(context, planned, rate));
+  } else if (planned.step.source === 'build') {
+    addBuildStep(context, planned);
+  } else {
+    addUserStep(context, planned);
+  }
+}
+
+/** A deal follows the last margin step, or else precedes the taxes on the wholesale price. */
+function findDealIndex(plannedSteps) {
+  const marginIndex = plannedSteps
+    .map(planned => planned.step.kind)
+    .lastIndexOf('margin');
+  if (marginIndex !== -1) {
+    return marginIndex + 1;
+  }
+  const taxIndex = plannedSteps.findIndex(
+    ({ schedule }) =>
+      schedule && STEP_SCHEDULE_RULES[schedule.kind].followsMargin,
+  );
+  return taxIndex === -1 ? plannedSteps.length : taxIndex;
+}
+
+function addDealStep({ chain, guards }, deal) {
+  const label = createLabel('deal');
+  const amount = chain.cellList.addCell({
+    id: 'dealDiscount',
+    label,
+    text: deal.discountPerCase,
+  });
+  const subtotal = chain.addAmount(
+    { id: 'deal', label, group: 'distributor' },
+    amount,
+    true,
+  );
+  guards.push({ cell: subtotal, field: 'discountPerCase' });
+}
+
+/**
+ * Adds the market's steps to the chain. Returns the cells of the last margin,
+ * and the `guards`: the subtotals that a credit could take below zero.
+ */
+export function addMarketSteps(
+  chain,
+  plan,
+  { build, quantities, netFob, deal },
+) {
+  const context = {
+    chain,
+    plan,
+    build,
+    quantities,
+    netFob,
+    customsValue: null,
+    lastMargin: null,
+    guards: [],
+  };
+  const addSteps = plannedSteps =>
+    plannedSteps.forEach(planned => addPlannedStep(context, planned));
+  if (deal) {
+    const dealIndex = findDealIndex(plan.steps);
+    addSteps(plan.steps.slice(0, dealIndex));
+    addDealStep(context, deal);
+    addSteps(plan.steps.slice(dealIndex));
+  } else {
+    addSteps(plan.steps);
+  }
+  return { lastMargin: context.lastMargin, guards: context.guards };
+}

@@ -1,0 +1,78 @@
+import { Decimal, roundToCents } from '../../numbers';
+import {
+  fixedPointArithmetic,
+  formatFixedPoint,
+} from '../arithmetic/fixedPointArithmetic';
+import { validateDeal } from '../builds/validateBuild';
+import { createError } from '../checkNumber';
+import { createEvaluator } from '../model/cells';
+import { createModel } from '../model/createModel';
+import { formatShare } from './describeSale';
+
+function describeMarginLeft({ lastMargin }, getValue, deal) {
+  if (!lastMargin) {
+    return { marginPerCase: null, marginPercent: null, isBelowCost: false };
+  }
+  const price = getValue(lastMargin.price).minus(deal.discountPerCase);
+  const margin = price.minus(getValue(lastMargin.cost));
+  return {
+    marginPerCase: roundToCents(margin),
+    marginPercent: formatShare(margin, price),
+    isBelowCost: margin.isNegative(),
+  };
+}
+
+function priceDeal(deal, index, { input, model, getValue }) {
+  const errors = validateDeal(deal, index);
+  if (errors.length > 0) {
+    return { ok: false, errors };
+  }
+  const dealModel = createModel(input, model.plan, deal);
+  const getDealValue = createEvaluator(fixedPointArithmetic);
+  if (dealModel.wholesale.guards.some(guard => getDealValue(guard.cell) < 0)) {
+    return {
+      ok: false,
+      errors: [
+        createError(`deals.${index}.discountPerCase`, 'negativeSubtotal'),
+      ],
+    };
+  }
+  const getPrice = cell => formatFixedPoint(getDealValue(cell));
+  const tiers = dealModel.tiers.map(cells => ({
+    id: cells.tier?.id ?? 'state',
+    price: getPrice(cells.price),
+  }));
+  const listPrice = getPrice(dealModel.list.price);
+  return {
+    ok: true,
+    minCases: deal.minCases,
+    discountPerCase: deal.discountPerCase,
+    casePrice: getPrice(dealModel.casePrice),
+    bottlePrice: getPrice(dealModel.bottlePrice),
+    shelfPrice: tiers[0].price,
+    listPrice,
+    outletPrice: input.build.outlet === 'retail' ? tiers[0].price : listPrice,
+    tiers,
+    ...describeMarginLeft(model.wholesale, getValue, deal),
+  };
+}
+
+export function priceDeals(model, getValue, input) {
+  return input.build.deals.map((deal, index) =>
+    priceDeal(deal, index, { input, model, getValue }),
+  );
+}
+
+/** Returns the deepest of the priced `deals` that an order of `caseCount` qualifies for, or null. */
+export function findDeal(deals, caseCount) {
+  return deals
+    .filter(deal => deal.ok && deal.minCases <= caseCount)
+    .reduce(
+      (deepest, deal) =>
+        deepest &&
+        new Decimal(deepest.discountPerCase).gte(deal.discountPerCase)
+          ? deepest
+          : deal,
+      null,
+    );
+}

@@ -1,0 +1,93 @@
+import {
+  fixedPointArithmetic as math,
+  floorToMultiple,
+} from '../arithmetic/fixedPointArithmetic';
+
+/*
+ * A problem is `{ cheapest, dearest, probes, toValue, getPrice, getUnroundedPrice }`
+ * in fixed-point values. `getPrice` returns null where a subtotal is negative,
+ * which happens only at the cheap end of the range.
+ */
+
+const CENT = math.constant('0.01');
+const TICK = math.constant('0.0001');
+const TWO = BigInt(2);
+
+const isIncreasing = problem => problem.dearest > problem.cheapest;
+
+function isInRange({ cheapest, dearest }, value) {
+  return (
+    (value >= cheapest && value <= dearest) ||
+    (value >= dearest && value <= cheapest)
+  );
+}
+
+/** Returns the multiples of `interval` on each side of `value`, the cheaper first. */
+function listNeighbors(problem, value, interval) {
+  const below = floorToMultiple(value, interval);
+  const above = below === value ? value : below + interval;
+  return isIncreasing(problem) ? [below, above] : [above, below];
+}
+
+/** Returns the roundest value near `value` that gives `price`, or undefined. */
+function findRoundValue(problem, value, price) {
+  return listNeighbors(problem, value, CENT)
+    .concat(listNeighbors(problem, value, TICK))
+    .find(
+      candidate =>
+        isInRange(problem, candidate) && problem.getPrice(candidate) === price,
+    );
+}
+
+/** Inverts the unrounded price. Returns undefined unless pricing forward confirms the answer. */
+export function solveByAlgebra(problem, targetPrice) {
+  const { probes, toValue, getUnroundedPrice } = problem;
+  const firstPrice = getUnroundedPrice(toValue(probes[0]));
+  const rise = getUnroundedPrice(toValue(probes[1])) - firstPrice;
+  if (rise === BigInt(0)) {
+    return undefined;
+  }
+  const value = toValue(
+    probes[0] + ((targetPrice - firstPrice) * (probes[1] - probes[0])) / rise,
+  );
+  // Removes the truncation error of the division, so that an exact answer stays exact.
+  const errorBound = math.constant('0.00000001');
+  return findRoundValue(
+    problem,
+    floorToMultiple(value + errorBound / TWO, errorBound),
+    targetPrice,
+  );
+}
+
+/**
+ * Finds the dearest value whose price does not exceed `targetPrice`. Returns
+ * `{ value, price }`, `{ lowestPrice }` or `{ highestPrice }`.
+ */
+export function solveByBisection(problem, targetPrice) {
+  const { getPrice, dearest } = problem;
+  const isWithinTarget = value =>
+    (getPrice(value) ?? targetPrice) <= targetPrice;
+  let within = floorToMultiple(problem.cheapest, TICK);
+  let beyond = dearest;
+  if (!isWithinTarget(within)) {
+    return { lowestPrice: getPrice(within) };
+  }
+  if (isWithinTarget(dearest)) {
+    const highestPrice = getPrice(dearest);
+    return highestPrice === targetPrice
+      ? { value: dearest, price: targetPrice }
+      : { highestPrice };
+  }
+  while (beyond - within > TICK || within - beyond > TICK) {
+    const middle = floorToMultiple((within + beyond) / TWO, TICK);
+    if (isWithinTarget(middle)) {
+      within = middle;
+    } else {
+      beyond = middle;
+    }
+  }
+  const price = getPrice(within);
+  return price === null
+    ? { lowestPrice: getPrice(beyond) }
+    : { value: findRoundValue(problem, within, price), price };
+}
