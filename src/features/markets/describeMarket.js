@@ -10,22 +10,26 @@ export function describeMarketTerms(market, outlet, text) {
   return `${market.currency} · ${terms}`;
 }
 
-function describeCaption({ market, build, result }, text) {
-  if (result.ok && build.outlet === 'retail') {
-    const tier = describeTier({ ...result.tiers[0], name: '' }, text);
-    return `${market.currency} · ${tier}`;
-  }
-  if (result.ok || build.price === null) {
-    return describeMarketTerms(market, build.outlet, text);
-  }
-  const lacksExchangeRate =
-    build.buyCurrency !== market.currency && build.fxRate === null;
-  return lacksExchangeRate
+/** Returns the one-line reason why `build` has no price in `market`. */
+export function describeMissingPrice({ market, build, result }, text) {
+  const lacksExchangeRate = result.errors[0]?.field === 'fxRate';
+  return lacksExchangeRate && build.fxRate === null
     ? text.t('markets.noExchangeRate', {
         from: build.buyCurrency,
         to: market.currency,
       })
     : describeNoPrice(result, text);
+}
+
+function describeCaption(row, text) {
+  const { market, build, result } = row;
+  if (result.ok && build.outlet === 'retail') {
+    const tier = describeTier({ ...result.tiers[0], name: '' }, text);
+    return `${market.currency} · ${tier}`;
+  }
+  return result.ok || build.price === null
+    ? describeMarketTerms(market, build.outlet, text)
+    : describeMissingPrice(row, text);
 }
 
 /** Returns the display strings of a row of useMarketPrices. */
