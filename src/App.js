@@ -9,7 +9,8 @@ import { BackgroundTasks } from './BackgroundTasks';
 import { RootErrorBoundary, SheetHost, ToastHost } from './components';
 import { PreferencesProvider } from './features/preferences/PreferencesProvider';
 import { UpgradeSheet } from './features/pro';
-import { RootNavigator } from './navigation/RootNavigator';
+import { AppLayout } from './navigation/AppLayout';
+import { NavigationProvider } from './navigation/NavigationProvider';
 import { AppContext } from './stores/AppContext';
 import { createStores } from './stores/createStores';
 
@@ -25,12 +26,14 @@ export function App({ services }) {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <PreferencesProvider>
             <RootErrorBoundary>
-              <SheetHost>
-                <RootNavigator />
-                <UpgradeSheet />
-              </SheetHost>
+              <NavigationProvider>
+                <SheetHost>
+                  <AppLayout />
+                  <UpgradeSheet />
+                  <BackgroundTasks />
+                </SheetHost>
+              </NavigationProvider>
               <ToastHost />
-              <BackgroundTasks />
             </RootErrorBoundary>
           </PreferencesProvider>
         </SafeAreaProvider>

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useLayout } from '../theme';
 import { TAB_ROUTES } from './routes';
 import { TabBar } from './TabBar';
 
@@ -15,9 +16,16 @@ function renderTabBar({ state, navigation }) {
   );
 }
 
+// On desktop the tabs are in the side column.
+const renderNoTabBar = () => null;
+
 export function TabNavigator() {
+  const { isDesktop } = useLayout();
   return (
-    <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
+    <Tab.Navigator
+      screenOptions={SCREEN_OPTIONS}
+      tabBar={isDesktop ? renderNoTabBar : renderTabBar}
+    >
       {TAB_ROUTES.map(({ name, component }) => (
         <Tab.Screen key={name} name={name} component={component} />
       ))}

@@ -8,6 +8,7 @@ import { useStartNewBuild } from '../features/build/useStartNewBuild';
 import { DetailsContent } from '../features/details/DetailsContent';
 import { useAppStore } from '../stores/AppContext';
 import { spacing, useLayout } from '../theme';
+import { WelcomeScreen } from './WelcomeScreen';
 
 export function BuildScreen() {
   const { t } = useTranslation();
@@ -15,7 +16,7 @@ export function BuildScreen() {
   const startNewBuild = useStartNewBuild();
   const hasMarket = useAppStore('build', state => state.market !== null);
   if (!hasMarket) {
-    return null;
+    return <WelcomeScreen />;
   }
   return (
     <Screen

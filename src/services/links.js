@@ -4,5 +4,11 @@ export function createLinks() {
   return {
     openUrl: url => Linking.openURL(url),
     openSystemSettings: () => Linking.openSettings(),
+    subscribeToUrls(listener) {
+      const subscription = Linking.addEventListener('url', ({ url }) =>
+        listener(url),
+      );
+      return () => subscription.remove();
+    },
   };
 }

@@ -36,6 +36,7 @@ export function createFakeServices({ isPro, date, language = 'en' } = {}) {
     links: {
       openUrl: jest.fn(async () => {}),
       openSystemSettings: jest.fn(async () => {}),
+      subscribeToUrls: jest.fn(() => () => {}),
     },
     locale: createLocaleFake(language),
     storage: createStorageFake(),

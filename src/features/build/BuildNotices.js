@@ -3,6 +3,8 @@ import { Notice } from '../../components';
 import { describeNotice } from '../../domain/pricing';
 import { useTextContext } from '../../i18n';
 import { useAppStore } from '../../stores/AppContext';
+import { RateChangeNotice } from '../rates/RateChangeNotice';
+import { UpcomingRateNotice } from '../rates/UpcomingRateNotice';
 
 function ModeSwitchNotice() {
   const { t } = useTextContext();
@@ -37,6 +39,8 @@ export function BuildNotices() {
     <>
       <ModeSwitchNotice />
       <ResultNotices />
+      <UpcomingRateNotice />
+      <RateChangeNotice />
     </>
   );
 }

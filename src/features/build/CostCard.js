@@ -6,6 +6,7 @@ import {
   SegmentedControl,
 } from '../../components';
 import { setBasis, setBuyCurrency } from '../../domain/pricing';
+import { ExchangeRateField } from '../exchangeRates/ExchangeRateField';
 import { BuildDecimalInput } from './BuildDecimalInput';
 import { BuildDiscountsInput } from './BuildDiscountsInput';
 import { PriceInput } from './PriceInput';
@@ -64,13 +65,7 @@ export function CostCard() {
               suffix={t('common.perCase')}
             />
           )}
-          {isForeignCurrency && (
-            <BuildDecimalInput
-              field="fxRate"
-              label={buyCurrency}
-              error={fxRateError}
-            />
-          )}
+          {isForeignCurrency && <ExchangeRateField error={fxRateError} />}
         </InputRow>
       )}
       <BuildDiscountsInput />

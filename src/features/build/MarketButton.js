@@ -1,13 +1,16 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, HeaderTitle, Icon, Touchable } from '../../components';
 import { getMarketName } from '../../domain/pricing';
 import { useTextContext } from '../../i18n';
+import { MarketSelectorSheet } from '../markets/MarketSelectorSheet';
 import { getModeKey } from './getModeKey';
 import { useBuildValue, useMarket } from './useBuildField';
 
 /** The Build screen's title, which opens the market selector. */
 export function MarketButton() {
   const text = useTextContext();
+  const [isSelectorOpen, setIsSelectorOpen] = useState(false);
   const market = useMarket();
   const productName = useBuildValue('productName').trim();
   const marketName = getMarketName(market, text);
@@ -15,24 +18,32 @@ export function MarketButton() {
     `product.mode.${getModeKey(useBuildValue('mode'), market)}`,
   );
   return (
-    <Touchable
-      aria-label={text.t('build.changeMarket', { market: marketName })}
-    >
-      <HeaderTitle>{productName || text.t('build.newBuild')}</HeaderTitle>
-      <View style={styles.marketLine}>
-        <Icon name="map-marker" size={14} color="accentText" />
-        <AppText
-          variant="action"
-          color="accentText"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
-          style={styles.marketName}
-        >
-          {marketName} · {modeName}
-        </AppText>
-        <Icon name="chevron-down" size={16} color="accentText" />
-      </View>
-    </Touchable>
+    <>
+      {' '}
+      <Touchable
+        onPress={() => setIsSelectorOpen(true)}
+        aria-label={text.t('build.changeMarket', { market: marketName })}
+      >
+        <HeaderTitle>{productName || text.t('build.newBuild')}</HeaderTitle>
+        <View style={styles.marketLine}>
+          <Icon name="map-marker" size={14} color="accentText" />
+          <AppText
+            variant="action"
+            color="accentText"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            style={styles.marketName}
+          >
+            {marketName} · {modeName}
+          </AppText>
+          <Icon name="chevron-down" size={16} color="accentText" />
+        </View>
+      </Touchable>
+      <MarketSelectorSheet
+        isOpen={isSelectorOpen}
+        onClose={() => setIsSelectorOpen(false)}
+      />
+    </>
   );
 }
 

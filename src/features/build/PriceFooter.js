@@ -2,9 +2,11 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useAppStore } from '../../stores/AppContext';
 import { createStylesHook, radii, spacing } from '../../theme';
+import { RateDetailsSheet } from '../rates/RateDetailsSheet';
 import { FooterActions } from './FooterActions';
 import { NoPriceMessage } from './NoPriceMessage';
 import { PriceFigures } from './PriceFigures';
+import { useMarket } from './useBuildField';
 
 function FooterPrices({ onEnterRate }) {
   const { input, result } = useAppStore('pricing');
@@ -24,13 +26,19 @@ function FooterPrices({ onEnterRate }) {
 
 export function PriceFooter() {
   const styles = useStyles();
-  const [, setMissingRateId] = useState(null);
+  const market = useMarket();
+  const [missingRateId, setMissingRateId] = useState(null);
   return (
     <View style={styles.footer}>
       <View style={styles.prices}>
         <FooterPrices onEnterRate={setMissingRateId} />
       </View>
       <FooterActions />
+      <RateDetailsSheet
+        market={market}
+        rateId={missingRateId}
+        onClose={() => setMissingRateId(null)}
+      />
     </View>
   );
 }

@@ -6,13 +6,14 @@ import { describeNoPrice } from '../build/describeNoPrice';
 import { describeOutletPrices } from '../build/describeOutletPrices';
 import { withDeferredPricing } from '../build/withDeferredPricing';
 import { ProLockedView } from '../pro';
+import { RateDetailsSheet } from '../rates/RateDetailsSheet';
 import { BreakdownCard } from './BreakdownCard';
 import { StepsCard } from './StepsCard';
 
 function Details({ input, result }) {
   const text = useTextContext();
   const { t, format } = text;
-  const [, setOpenRateId] = useState(null);
+  const [openRateId, setOpenRateId] = useState(null);
 
   if (result.needsPro) {
     return <ProLockedView feature="controlStates" />;
@@ -55,6 +56,11 @@ function Details({ input, result }) {
           />
         ))}
       </Card>
+      <RateDetailsSheet
+        market={input.market}
+        rateId={openRateId}
+        onClose={() => setOpenRateId(null)}
+      />
     </>
   );
 }
