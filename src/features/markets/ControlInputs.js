@@ -1,4 +1,5 @@
-import { DecimalInput, Notice } from '../../components';
+import { useState } from 'react';
+import { Button, DecimalInput, Notice } from '../../components';
 import {
   CONTROL_FORMULA_STATES,
   describeRateUnit,
@@ -7,7 +8,6 @@ import {
 } from '../../domain/pricing';
 import { useTextContext } from '../../i18n';
 import { usePro } from '../pro';
-import { getControlField } from './controlAmounts';
 
 function getStateMessageKey(state, isPro) {
   const isEstimate = ESTIMATE_STATES.includes(state);
@@ -33,40 +33,76 @@ function ControlStateNotice({ state }) {
   );
 }
 
+function describeHint({ isRequired, unit }, t) {
+  if (!isRequired) {
+    return undefined;
+  }
+  return t(
+    `markets.control.${unit === 'percent' ? 'markupHint' : 'chargeHint'}`,
+  );
+}
+
 function ControlInput({ controlInput, currency, error, onChange }) {
   const text = useTextContext();
   const { t, format } = text;
-  const { schedule, unit, amount, defaultAmount } = controlInput;
-  const isPercent = unit.startsWith('percent');
+  const { schedule, category, unit, amount, defaultAmount } = controlInput;
+  const isPercent = unit === 'percent';
   const hasDefault = defaultAmount !== null;
   return (
     <DecimalInput
-      label={describeSchedule(schedule, text)}
+      label={[
+        describeSchedule(schedule, text),
+        category && t(`product.category.${category}`),
+      ]
+        .filter(Boolean)
+        .join(' · ')}
       value={amount}
       currency={isPercent ? undefined : currency}
       suffix={isPercent ? '%' : describeRateUnit(unit, text)}
       placeholder={hasDefault ? format.formatNumber(defaultAmount) : undefined}
-      hint={t(`markets.control.${hasDefault ? 'defaultHint' : 'requiredHint'}`)}
+      hint={describeHint(controlInput, t)}
+      allowsGrouping={false}
       error={error}
       onChange={onChange}
     />
   );
 }
 
-/** Explains a control state, and takes the amounts that its price depends on. */
+/**
+ * Explains a control state, and takes the amounts that its price depends on.
+ * The formula's constants, which have defaults, are collapsed and need Pro.
+ */
 export function ControlInputs({ market, controlInputs, getError, onChange }) {
+  const { t } = useTextContext();
+  const { isPro } = usePro();
+  const requiredInputs = controlInputs.filter(({ isRequired }) => isRequired);
+  const constants = controlInputs.filter(({ isRequired }) => !isRequired);
+  const [isExpanded, setIsExpanded] = useState(() =>
+    constants.some(({ amount }) => amount !== null),
+  );
+  const renderInput = controlInput => (
+    <ControlInput
+      key={controlInput.id}
+      controlInput={controlInput}
+      currency={market.currency}
+      error={getError(controlInput.id)}
+      onChange={amount => onChange(controlInput, amount)}
+    />
+  );
   return (
     <>
       <ControlStateNotice state={market.state} />
-      {controlInputs.map(controlInput => (
-        <ControlInput
-          key={getControlField(controlInput)}
-          controlInput={controlInput}
-          currency={market.currency}
-          error={getError(getControlField(controlInput))}
-          onChange={amount => onChange(controlInput, amount)}
+      {requiredInputs.map(renderInput)}
+      {isPro && constants.length > 0 && !isExpanded && (
+        <Button
+          label={t('markets.control.editFormula')}
+          icon="function-variant"
+          variant="secondary"
+          isCompact
+          onPress={() => setIsExpanded(true)}
         />
-      ))}
+      )}
+      {isPro && isExpanded && constants.map(renderInput)}
     </>
   );
 }

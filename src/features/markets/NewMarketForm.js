@@ -1,7 +1,6 @@
 import { Card, DecimalInput, InputRow, Notice } from '../../components';
 import { getMarketName } from '../../domain/pricing';
 import { useTextContext } from '../../i18n';
-import { getControlField } from './controlAmounts';
 import { ControlInputs } from './ControlInputs';
 import { CostStartInput } from './CostStartInput';
 import { JurisdictionInputs } from './JurisdictionInputs';
@@ -24,9 +23,8 @@ export function NewMarketForm({ form, title, hasNameInput }) {
   const { values, market, updateValues, getError } = form;
 
   function changeControlAmount(controlInput, amount) {
-    const field = getControlField(controlInput);
     updateValues({
-      controlAmounts: { ...values.controlAmounts, [field]: amount },
+      controlAmounts: { ...values.controlAmounts, [controlInput.id]: amount },
     });
   }
 

@@ -6,11 +6,6 @@ import {
   validateRateAmount,
 } from '../../domain/pricing';
 
-/** Identifies an item of listControlInputs, in React keys and error fields. */
-export function getControlField({ schedule, build }) {
-  return `control.${schedule.id}.${build.category}`;
-}
-
 /** Sets the user's `amount` for `controlInput`; null restores the default. */
 export function setControlAmount(market, controlInput, amount, context) {
   const { schedule, unit, build } = controlInput;
@@ -25,13 +20,13 @@ function validateControlInput(controlInput) {
   const error =
     amount !== null &&
     validateRateAmount(amount, { unit, kind: schedule.kind });
-  return error ? [{ ...error, field: getControlField(controlInput) }] : [];
+  return error ? [{ ...error, field: controlInput.id }] : [];
 }
 
-/** Returns the errors of validateMarket and those of the control-state inputs. */
-export function validateMarketForm(market, rateSet) {
+/** Returns the errors of validateMarket and, by `id`, of the control inputs. */
+export function validateMarketForm(market, { rateSet, date }) {
   return [
     ...validateMarket(market),
-    ...listControlInputs(market, rateSet).flatMap(validateControlInput),
+    ...listControlInputs(market, rateSet, date).flatMap(validateControlInput),
   ];
 }

@@ -9,11 +9,7 @@ import {
 } from '../../domain/pricing';
 import { useTextContext } from '../../i18n';
 import { useAppStore, useServices } from '../../stores/AppContext';
-import {
-  getControlField,
-  setControlAmount,
-  validateMarketForm,
-} from './controlAmounts';
+import { setControlAmount, validateMarketForm } from './controlAmounts';
 
 const DEFAULT_GP_PERCENT = '30';
 
@@ -31,14 +27,14 @@ function createInitialValues(deviceCountry) {
 }
 
 function createFormMarket({ controlAmounts, name, ...fields }, context) {
-  const { rateSet } = context;
+  const { rateSet, date } = context;
   const market = createMarket({ ...fields, name: name.trim(), rateSet });
-  return listControlInputs(market, rateSet).reduce(
+  return listControlInputs(market, rateSet, date).reduce(
     (edited, controlInput) =>
       setControlAmount(
         edited,
         controlInput,
-        controlAmounts[getControlField(controlInput)] ?? null,
+        controlAmounts[controlInput.id] ?? null,
         context,
       ),
     market,
@@ -46,7 +42,7 @@ function createFormMarket({ controlAmounts, name, ...fields }, context) {
 }
 
 /** Returns the errors of `market`, each under the name of its form field. */
-function validateForm(market, rateSet) {
+function validateForm(market, context) {
   if (!market) {
     return [{ field: 'country', code: 'required' }];
   }
@@ -55,7 +51,7 @@ function validateForm(market, rateSet) {
     [`steps.${marginIndex}.value`]: 'wholesaleMarginPercent',
     'gpTiers.0.gpPercent': 'gpPercent',
   };
-  return validateMarketForm(market, rateSet).map(error => ({
+  return validateMarketForm(market, context).map(error => ({
     ...error,
     field: formFields[error.field] ?? error.field,
   }));
@@ -75,8 +71,8 @@ export function useNewMarketForm() {
   const [wasSubmitted, setWasSubmitted] = useState(false);
 
   const market = values.country && createFormMarket(values, { rateSet, date });
-  const errors = validateForm(market, rateSet);
-  const controlInputs = market ? listControlInputs(market, rateSet) : [];
+  const errors = validateForm(market, { rateSet, date });
+  const controlInputs = market ? listControlInputs(market, rateSet, date) : [];
 
   function getError(field) {
     const error = errors.find(other => other.field === field);

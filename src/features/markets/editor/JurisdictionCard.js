@@ -56,7 +56,7 @@ export function JurisdictionCard({ editor }) {
       {market.stateType === 'control' && (
         <ControlInputs
           market={market}
-          controlInputs={listControlInputs(market, rateSet)}
+          controlInputs={listControlInputs(market, rateSet, date)}
           getError={getError}
           onChange={(controlInput, amount) =>
             setMarket(

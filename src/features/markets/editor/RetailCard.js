@@ -33,7 +33,7 @@ export function RetailCard({ editor, result }) {
 
   const addTier = () =>
     updateMarket({
-      gpTiers: [...gpTiers, createTier({ name: '', gpPercent: null })],
+      gpTiers: [...gpTiers, createTier()],
     });
   const changeTier = (tier, fields) =>
     updateMarket({

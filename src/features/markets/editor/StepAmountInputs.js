@@ -19,10 +19,12 @@ export function StepAmountInputs({ step, currency, error, onChange }) {
   const units = listStepUnits(step.kind);
   const isPercent = step.unit === 'percent';
   const isProfit = PROFIT_KINDS.includes(step.kind);
-  const kindName = t(`pricing.stepKinds.${step.kind}`);
+  const defaultName = step.isWholesaleMargin
+    ? t('markets.wholesaleMargin')
+    : t(`pricing.stepKinds.${step.kind}`);
   return (
     <>
-      {isProfit && (
+      {isProfit && !step.isWholesaleMargin && (
         <SegmentedControl
           label={t('marketEditor.profitKind')}
           options={PROFIT_KINDS.map(kind => ({
@@ -30,9 +32,7 @@ export function StepAmountInputs({ step, currency, error, onChange }) {
             label: t(`pricing.stepKinds.${kind}`),
           }))}
           value={step.kind}
-          onChange={kind =>
-            onChange(kind === 'margin' ? { kind, unit: 'percent' } : { kind })
-          }
+          onChange={kind => onChange({ kind })}
         />
       )}
       <InputRow>
@@ -68,7 +68,7 @@ export function StepAmountInputs({ step, currency, error, onChange }) {
       <LabeledInput
         label={t('marketEditor.stepName')}
         value={step.name}
-        placeholder={kindName}
+        placeholder={defaultName}
         maxLength={MAX_NAME_LENGTH}
         onChange={name => onChange({ name })}
       />

@@ -11,7 +11,6 @@ import {
   addStep,
   canRemoveStep,
   describeMarketStep,
-  listStepUnits,
   moveStep,
   removeStep,
   STEP_KINDS,
@@ -44,13 +43,13 @@ export function StepsCard({
   const [openStepId, setOpenStepId] = useState(null);
   const { market, setMarket, getError } = editor;
   const openStep = market.steps.find(({ id }) => id === openStepId);
-  const describe = step => describeMarketStep(step, { market, rateSet }, text);
-  const getStepLabel = step => describe(step).label;
+  const describeRow = step =>
+    describeMarketStep(step, { market, rateSet }, text);
+  const getStepLabel = step => describeRow(step).label;
 
   function addStepOfKind(kind) {
     const id = nanoid();
-    const [unit] = listStepUnits(kind);
-    setMarket(addStep(market, { id, kind, name: '', value: null, unit }));
+    setMarket(addStep(market, { id, kind }));
     setOpenStepId(id);
   }
 
@@ -97,7 +96,7 @@ export function StepsCard({
         renderItem={({ item: step, index, handle }) => (
           <StepRow
             step={step}
-            {...describe(step)}
+            {...describeRow(step)}
             error={getError(`steps.${index}.value`)}
             result={result}
             handle={handle}

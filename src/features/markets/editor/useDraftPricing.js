@@ -13,7 +13,8 @@ export function useDraftPricing({ market, savedMarket, errors }) {
     'exchangeRates',
     state => state.exchangeRates,
   );
-  const hasModeChanged = market.mode !== savedMarket?.mode;
+  const hasModeChanged =
+    market.id === currentBuild.marketId && market.mode !== savedMarket?.mode;
 
   return useMemo(() => {
     const moved = moveBuildToMarket(currentBuild, { market, exchangeRates });

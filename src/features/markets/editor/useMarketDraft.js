@@ -22,6 +22,7 @@ function trimNames(market) {
 export function useMarketDraft(initialMarket) {
   const text = useTextContext();
   const rateSet = useAppStore('rates', state => state.rateSet);
+  const date = useAppStore('calendar', state => state.today);
   const saveMarket = useAppStore('markets', state => state.saveMarket);
   const savedMarket = useAppStore('markets', state =>
     state.markets.find(({ id }) => id === initialMarket.id),
@@ -37,8 +38,8 @@ export function useMarketDraft(initialMarket) {
     [edit, savedMarket],
   );
   const errors = useMemo(
-    () => validateMarketForm(draft, rateSet),
-    [draft, rateSet],
+    () => validateMarketForm(draft, { rateSet, date }),
+    [draft, rateSet, date],
   );
 
   function getError(field) {
