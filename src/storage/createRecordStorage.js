@@ -1,12 +1,14 @@
 import { nanoid } from 'nanoid/non-secure';
-import * as v from 'valibot';
 
 import { MIGRATIONS } from '../domain/library/migrations';
 import { createStamp } from '../domain/library/stamps';
 import { createCollection } from './createCollection';
 import { createDocument } from './createDocument';
 import { createGuardedStorage } from './createGuardedStorage';
+import { createJournal } from './createJournal';
 import { createVersionedStorage } from './createVersionedStorage';
+
+const WRITER_ID_LENGTH = 8;
 
 function createEvents() {
   const listeners = new Set();
@@ -31,28 +33,16 @@ export function createRecordStorage({
     migrations,
   });
   const events = createEvents();
+  // Not stored, because a device backup would copy it to a second device.
+  const writerId = nanoid(WRITER_ID_LENGTH);
 
   function openDocument({ name, schema }) {
     return createDocument({ versionedStorage, name, schema });
   }
 
-  const deviceIdDocument = openDocument({
-    name: 'deviceId',
-    schema: v.string(),
-  });
-  let deviceId = deviceIdDocument.readValue();
-
-  function getDeviceId() {
-    if (deviceId === undefined) {
-      deviceId = nanoid();
-      deviceIdDocument.writeValue(deviceId);
-    }
-    return deviceId;
-  }
-
   function createNextStamp(previousStamp) {
     const wallTime = clock.getNow().getTime();
-    return createStamp({ previousStamp, wallTime, deviceId: getDeviceId() });
+    return createStamp({ previousStamp, wallTime, writerId });
   }
 
   function openCollection({ name, schema }) {
@@ -69,7 +59,7 @@ export function createRecordStorage({
   return {
     openDocument,
     openCollection,
-    getDeviceId,
+    journal: createJournal(guardedStorage),
     /** `listener({ name, ids, isLocalEdit })` follows each collection write. */
     subscribeToWrites: events.subscribeToEvents,
     getFaults: guardedStorage.getFaults,

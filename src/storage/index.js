@@ -1,1 +1,3 @@
+export { createLibraryStorage } from './createLibraryStorage';
 export { createRecordStorage } from './createRecordStorage';
+export { createSyncEngine } from './sync/createSyncEngine';

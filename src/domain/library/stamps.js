@@ -3,7 +3,7 @@ import * as v from 'valibot';
 /** A hybrid logical clock value that orders the edits of one record. */
 export const StampSchema = v.object({
   time: v.pipe(v.number(), v.safeInteger()),
-  deviceId: v.string(),
+  writerId: v.string(),
 });
 
 /**
@@ -11,9 +11,9 @@ export const StampSchema = v.object({
  * than `previousStamp` whatever the value of `wallTime`, which only orders
  * edits that were made without knowledge of each other.
  */
-export function createStamp({ previousStamp, wallTime, deviceId }) {
+export function createStamp({ previousStamp, wallTime, writerId }) {
   const minimumTime = previousStamp ? previousStamp.time + 1 : 0;
-  return { time: Math.max(wallTime, minimumTime), deviceId };
+  return { time: Math.max(wallTime, minimumTime), writerId };
 }
 
 /** Every stamp is later than an undefined `otherStamp`. */
@@ -22,6 +22,6 @@ export function isLaterStamp(stamp, otherStamp) {
     return true;
   }
   return stamp.time === otherStamp.time
-    ? stamp.deviceId > otherStamp.deviceId
+    ? stamp.writerId > otherStamp.writerId
     : stamp.time > otherStamp.time;
 }

@@ -1,3 +1,4 @@
+import { TextEncoder } from '@exodus/bytes/encoding-lite.js';
 import { createStore } from 'zustand/vanilla';
 
 export function createStorageFaultsStore({ records }) {
@@ -11,7 +12,15 @@ export function createStorageFaultsStore({ records }) {
   const store = createStore(set => ({
     ...getCounts(),
     retryWrites: records.retryWrites,
-    listQuarantinedRecords: records.listQuarantinedRecords,
+    countQuarantinedRecords: () => records.listQuarantinedRecords().length,
+
+    createQuarantineFile: () => ({
+      name: 'shelfward-unreadable-data.json',
+      mimeType: 'application/json',
+      bytes: new TextEncoder().encode(
+        JSON.stringify(records.listQuarantinedRecords(), null, 2),
+      ),
+    }),
 
     dismissUnreadable() {
       dismissedCount = records.getFaults().unreadableCount;

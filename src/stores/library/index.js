@@ -1,5 +1,8 @@
+import { createLibraryStorage, createSyncEngine } from '../../storage';
+import { createLibraryFileStore } from './createLibraryFileStore';
 import { createSettingsStore } from './createSettingsStore';
 import { createStorageFaultsStore } from './createStorageFaultsStore';
+import { createSyncStateStore } from './createSyncStateStore';
 
 export function createLibraryStores({ records }) {
   return {
@@ -8,6 +11,17 @@ export function createLibraryStores({ records }) {
   };
 }
 
-export function createSyncStores() {
-  return {};
+/** Call it last: it needs `stores.pro`, and it completes an interrupted import. */
+export function createSyncStores({ services, records, stores }) {
+  const libraryStorage = createLibraryStorage({ records });
+  libraryStorage.replayJournal();
+  const syncEngine = createSyncEngine({
+    records,
+    libraryStorage,
+    syncStore: services.syncStore,
+  });
+  return {
+    sync: createSyncStateStore({ services, records, stores, syncEngine }),
+    library: createLibraryFileStore({ services, libraryStorage }),
+  };
 }

@@ -1,0 +1,1 @@
+export { HistoryEntrySchema, SupplierSchema } from './schemas';

@@ -1,0 +1,50 @@
+import * as v from 'valibot';
+
+import { isDecimalText } from '../numbers';
+import { BuildSchema, MarketSchema } from '../pricing';
+import { SettingSchema } from './settings';
+
+const IdSchema = v.pipe(v.string(), v.nonEmpty());
+const DecimalSchema = v.pipe(v.string(), v.check(isDecimalText));
+const CurrencySchema = v.pipe(v.string(), v.regex(/^[A-Z]{3}$/));
+
+export const SupplierSchema = v.looseObject({
+  id: IdSchema,
+  name: v.string(),
+  basis: v.picklist(['FOB', 'EXW']),
+  currency: CurrencySchema,
+  freightToPort: v.nullable(DecimalSchema),
+  discounts: v.array(DecimalSchema),
+  tariffOrigin: v.nullable(v.string()),
+  columnMapping: v.nullish(v.looseObject({})),
+});
+
+export const HistoryEntrySchema = v.looseObject({
+  id: IdSchema,
+  buildSnapshot: BuildSchema,
+  marketSnapshot: MarketSchema,
+  results: v.looseObject({
+    case: v.nullable(DecimalSchema),
+    bottle: v.nullable(DecimalSchema),
+    shelf: v.nullable(DecimalSchema),
+    list: v.nullish(DecimalSchema),
+    currency: CurrencySchema,
+    badge: v.nullable(v.string()),
+  }),
+  savedAt: v.pipe(v.string(), v.isoTimestamp()),
+});
+
+/** The collections of a library file, in the order of its sections. */
+export const LIBRARY_SCHEMAS = {
+  markets: MarketSchema,
+  suppliers: SupplierSchema,
+  history: HistoryEntrySchema,
+  settings: SettingSchema,
+};
+
+export const SYNCED_COLLECTION_NAMES = [
+  'markets',
+  'suppliers',
+  'history',
+  'settings',
+];

@@ -1,0 +1,14 @@
+import { Platform } from 'react-native';
+
+import { createDriveAuthorization } from '../native/driveAuthorization';
+import { createDriveSyncStore } from './createDriveSyncStore';
+import { createICloudSyncStore } from './createICloudSyncStore';
+
+export function createLibraryServices() {
+  return {
+    syncStore:
+      Platform.OS === 'android'
+        ? createDriveSyncStore({ authorization: createDriveAuthorization() })
+        : createICloudSyncStore(),
+  };
+}
