@@ -4,6 +4,8 @@ import { useFormat } from '../i18n';
 import { LabeledInput } from './LabeledInput';
 import { useDraftText } from './useDraftText';
 
+const MAX_FULL_SIZE_LENGTH = 7;
+
 /**
  * A number input. `value` and the argument of `onChange` are a decimal string,
  * null when empty, or `{ invalidText }` while the text is not a number.
@@ -58,6 +60,7 @@ export function DecimalInput({
       onChange={changeText}
       prefix={currency && !hasTypedSymbol && format.getCurrencySymbol(currency)}
       error={value?.invalidText ? describeInvalidText(value) : error}
+      isCondensed={text.length > MAX_FULL_SIZE_LENGTH}
       inputMode="decimal"
       inputAccessoryViewButtonLabel={t('common.done')}
       autoCorrect={false}

@@ -31,7 +31,9 @@ export function DiscountsInput({ discounts, errors = [], onChange }) {
 
   return (
     <View style={styles.row}>
-      <View style={styles.label}>
+      <View
+        style={discounts.length > 0 ? styles.labelAbove : styles.labelBeside}
+      >
         <AppText variant="label" color="secondaryText">
           {t('product.discounts')}
         </AppText>
@@ -82,7 +84,8 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     gap: spacing.sm,
   },
-  label: { justifyContent: 'center', minHeight: 46 },
+  labelAbove: { width: '100%', marginBottom: -2 },
+  labelBeside: { alignSelf: 'center' },
   input: { width: 108 },
   largeInput: { width: 160 },
 });

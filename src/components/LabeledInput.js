@@ -19,6 +19,7 @@ export function LabeledInput({
   error,
   hint,
   multiline,
+  isCondensed,
   style,
   onFocus,
   onBlur,
@@ -71,6 +72,7 @@ export function LabeledInput({
           Boolean(icon || prefix) && styles.prefixed,
           text === '' && styles.empty,
           multiline && styles.multiline,
+          isCondensed && styles.condensed,
         ]}
         {...props}
       />
@@ -99,6 +101,7 @@ const useStyles = createStylesHook(colors => ({
     outlineWidth: 0,
   },
   prefixed: { paddingLeft: spacing.xs },
+  condensed: { fontSize: 13 },
   empty: { fontWeight: '400' },
   multiline: {
     minHeight: 96,

@@ -29,7 +29,7 @@ export function BuildScreen() {
           {isWide && <OutletSwitch style={styles.outletSwitch} />}
           <IconButton
             icon="plus"
-            label={t('build.newBuild')}
+            label={t('build.startNewBuild')}
             onPress={startNewBuild}
           />
         </>

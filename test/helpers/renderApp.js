@@ -3,10 +3,20 @@ import { App } from '../../src/App';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { seedStorage } from './seedStorage';
 
+// The tab navigator updates its state 32 ms after it shows a tab.
+const TAB_TRANSITION_MS = 40;
+// Captured at import, so that it also works in tests with fake timers.
+const setRealTimeout = setTimeout;
+
+function waitForTabTransition() {
+  return act(
+    () => new Promise(resolve => setRealTimeout(resolve, TAB_TRANSITION_MS)),
+  );
+}
+
 async function mountApp(services) {
   render(<App services={services} />);
-  // Lets the requests made at launch settle.
-  await act(async () => {});
+  await waitForTabTransition();
 }
 
 /**
@@ -32,7 +42,10 @@ export async function pressControl(name, role = 'button') {
   await act(async () => fireEvent.press(control));
 }
 
-export const openTab = name => pressControl(name, 'tab');
+export async function openTab(name) {
+  await pressControl(name, 'tab');
+  await waitForTabTransition();
+}
 
 export const selectOption = name => pressControl(name, 'radio');
 

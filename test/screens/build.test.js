@@ -123,7 +123,7 @@ test('an FX buffer is a step of its own in Details', async () => {
 
 test('undo brings back the build that New build cleared', async () => {
   await renderApp(UK_EXAMPLE);
-  await pressControl('New build');
+  await pressControl('Start a new build');
   expect(readFooterPrices()).toEqual(NO_PRICES);
   await pressControl('Undo');
   expect(readFooterPrices()).toEqual(UK_PRICES);

@@ -1,13 +1,13 @@
-import { useShallow } from 'zustand/react/shallow';
+import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components';
-import { describeNotice } from '../../domain/pricing';
-import { useTextContext } from '../../i18n';
 import { useAppStore } from '../../stores/AppContext';
 import { RateChangeNotice } from '../rates/RateChangeNotice';
 import { UpcomingRateNotice } from '../rates/UpcomingRateNotice';
+import { ResultNotices } from './ResultNotices';
+import { withDeferredPricing } from './withDeferredPricing';
 
 function ModeSwitchNotice() {
-  const { t } = useTextContext();
+  const { t } = useTranslation();
   const isShown = useAppStore('build', state => state.hasSwitchedToDirect);
   const dismissNotice = useAppStore('build', state => state.dismissModeNotice);
   return (
@@ -21,24 +21,13 @@ function ModeSwitchNotice() {
   );
 }
 
-export function ResultNotices() {
-  const text = useTextContext();
-  const messages = useAppStore(
-    'pricing',
-    useShallow(({ result }) =>
-      (result?.notices ?? []).map(notice => describeNotice(notice, text)),
-    ),
-  );
-  return messages.map(message => (
-    <Notice key={message} tone="warning" message={message} />
-  ));
-}
+const LiveResultNotices = withDeferredPricing(ResultNotices);
 
 export function BuildNotices() {
   return (
     <>
       <ModeSwitchNotice />
-      <ResultNotices />
+      <LiveResultNotices />
       <UpcomingRateNotice />
       <RateChangeNotice />
     </>

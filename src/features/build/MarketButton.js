@@ -17,14 +17,16 @@ export function MarketButton() {
   const modeName = text.t(
     `product.mode.${getModeKey(useBuildValue('mode'), market)}`,
   );
+  const title = productName || text.t('build.newBuild');
+  const subtitle = `${marketName} · ${modeName}`;
   return (
     <>
       {' '}
       <Touchable
         onPress={() => setIsSelectorOpen(true)}
-        aria-label={text.t('build.changeMarket', { market: marketName })}
+        aria-label={text.t('build.changeMarket', { title, subtitle })}
       >
-        <HeaderTitle>{productName || text.t('build.newBuild')}</HeaderTitle>
+        <HeaderTitle>{title}</HeaderTitle>
         <View style={styles.marketLine}>
           <Icon name="map-marker" size={14} color="accentText" />
           <AppText
@@ -34,7 +36,7 @@ export function MarketButton() {
             maxFontSizeMultiplier={1.4}
             style={styles.marketName}
           >
-            {marketName} · {modeName}
+            {subtitle}
           </AppText>
           <Icon name="chevron-down" size={16} color="accentText" />
         </View>

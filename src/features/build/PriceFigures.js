@@ -15,11 +15,7 @@ function PriceFigure({ name, label, amount, currency, isMain, isCompact }) {
   const price = format.formatMoney(amount, currency);
   const copyTitle = t(`build.copy.${name}`);
   const copyFigure = () => copyPrice(amount, currency);
-  const sizeStyle = isMain
-    ? isCompact && styles.compactMain
-    : isCompact
-      ? styles.compactSecondary
-      : styles.secondary;
+  const sizeStyles = isCompact ? compactSizes : regularSizes;
   return (
     <ContextMenu actions={[{ title: copyTitle, onPress: copyFigure }]}>
       <Touchable
@@ -39,7 +35,7 @@ function PriceFigure({ name, label, amount, currency, isMain, isCompact }) {
           variant="display"
           color="onFooter"
           maxFontSizeMultiplier={FIGURE_MAX_FONT_SCALE}
-          style={sizeStyle}
+          style={isMain ? sizeStyles.main : sizeStyles.secondary}
         >
           {price}
         </AppText>
@@ -70,46 +66,58 @@ export function PriceFigures({ result, outlet }) {
   };
   return (
     <View style={styles.row}>
-      <PriceFigure
-        name="case"
-        label={text.t('common.case')}
-        amount={casePrice}
-        {...figureProps}
-      />
-      <PriceFigure
-        name="bottle"
-        label={text.t('common.bottle')}
-        amount={bottlePrice}
-        {...figureProps}
-      />
-      <PriceFigure
-        name={outlet}
-        label={describeOutlet(result, outlet, text)}
-        amount={outletPrice}
-        isMain
-        {...figureProps}
-      />
-      {result.badge && (
-        <View style={styles.badge}>
-          <RateBadge badge={result.badge} />
-        </View>
-      )}
+      <View style={styles.tradePrices}>
+        <PriceFigure
+          name="case"
+          label={text.t('common.case')}
+          amount={casePrice}
+          {...figureProps}
+        />
+        <PriceFigure
+          name="bottle"
+          label={text.t('common.bottle')}
+          amount={bottlePrice}
+          {...figureProps}
+        />
+      </View>
+      <View style={styles.outletPrice}>
+        <PriceFigure
+          name={outlet}
+          label={describeOutlet(result, outlet, text)}
+          amount={outletPrice}
+          isMain
+          {...figureProps}
+        />
+      </View>
+      <View style={styles.badge}>
+        <RateBadge badge={result.badge} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // When the figures need two lines, the main one takes the first.
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
+    flexWrap: 'wrap-reverse',
+    alignItems: 'flex-start',
+    columnGap: spacing.md,
+    minHeight: 58,
   },
+  tradePrices: { flexDirection: 'row', flexGrow: 1, columnGap: spacing.xl },
+  outletPrice: { flexGrow: 1, alignItems: 'flex-end' },
   figure: { justifyContent: 'flex-end' },
   mainFigure: { alignItems: 'flex-end' },
-  secondary: { fontSize: 18, letterSpacing: 0, paddingBottom: 2 },
-  compactSecondary: { fontSize: 14, letterSpacing: 0, paddingBottom: 2 },
-  compactMain: { fontSize: 21 },
-  badge: { position: 'absolute', top: -19, left: 0 },
+  badge: { position: 'absolute', top: -1, left: 0, pointerEvents: 'none' },
+});
+
+const regularSizes = StyleSheet.create({
+  main: { fontSize: 30 },
+  secondary: { fontSize: 18, letterSpacing: 0, paddingBottom: 3 },
+});
+
+const compactSizes = StyleSheet.create({
+  main: { fontSize: 23 },
+  secondary: { fontSize: 15, letterSpacing: 0, paddingBottom: 2 },
 });

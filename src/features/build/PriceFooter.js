@@ -54,8 +54,7 @@ const useStyles = createStylesHook(colors => ({
   },
   prices: {
     justifyContent: 'center',
-    minHeight: 66,
-    paddingTop: 10,
-    paddingBottom: spacing.sm,
+    minHeight: 74,
+    paddingVertical: spacing.sm,
   },
 }));

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Card, ListRow, MessageView, RateBadge } from '../../components';
 import { useTextContext } from '../../i18n';
-import { ResultNotices } from '../build/BuildNotices';
+import { ResultNotices } from '../build/ResultNotices';
 import { describeNoPrice } from '../build/describeNoPrice';
 import { describeOutletPrices } from '../build/describeOutletPrices';
 import { withDeferredPricing } from '../build/withDeferredPricing';
@@ -32,7 +32,7 @@ function Details({ input, result }) {
   return (
     <>
       <BreakdownCard result={result} outlet={input.build.outlet} />
-      <ResultNotices />
+      <ResultNotices result={result} />
       <StepsCard
         icon="format-list-numbered"
         title={t('details.caseSteps')}
