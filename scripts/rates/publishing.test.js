@@ -30,7 +30,7 @@ afterEach(() => fs.rmSync(directory, { recursive: true }));
 function editUkRates(editRates) {
   const filePath = path.join(options.sourceDirectory, 'uk.json');
   const jurisdiction = JSON.parse(fs.readFileSync(filePath, 'utf8'));
-  editRates(jurisdiction.rates);
+  editRates(jurisdiction.schedules[0].rows);
   fs.writeFileSync(filePath, JSON.stringify(jurisdiction));
 }
 
@@ -80,8 +80,8 @@ describe('writeSignedRateSet', () => {
   });
 
   test('refuses two rates for the same goods and dates', () => {
-    editUkRates(rates => rates.push({ ...rates[0], id: 'uk-duplicate' }));
+    editUkRates(rates => rates.push({ ...rates[0], abvAbove: 2 }));
 
-    expect(() => writeSignedRateSet(options)).toThrow(/uk-duplicate.*overlap/);
+    expect(() => writeSignedRateSet(options)).toThrow(/uk-excise.* overlap/);
   });
 });

@@ -3,16 +3,23 @@ import { AppText } from '../../components';
 import { createStylesHook, spacing } from '../../theme';
 
 /** A label and its value on one line, read as one item by a screen reader. */
-export function FactRow({ label, value }) {
+export function FactRow({ label, value, caption }) {
   const styles = useStyles();
   return (
     <View accessible style={styles.row}>
       <AppText variant="caption" color="secondaryText" style={styles.label}>
         {label}
       </AppText>
-      <AppText variant="action" style={styles.value}>
-        {value}
-      </AppText>
+      <View style={styles.values}>
+        <AppText variant="action" style={styles.value}>
+          {value}
+        </AppText>
+        {caption ? (
+          <AppText variant="caption" color="secondaryText" style={styles.value}>
+            {caption}
+          </AppText>
+        ) : null}
+      </View>
     </View>
   );
 }
@@ -26,5 +33,6 @@ const useStyles = createStylesHook(colors => ({
     borderTopColor: colors.border,
   },
   label: { maxWidth: '50%' },
-  value: { flex: 1, textAlign: 'right' },
+  values: { flex: 1, gap: 2 },
+  value: { textAlign: 'right' },
 }));

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Button, Notice, Sheet } from '../../components';
 import { resetRateOverride, setRateOverride } from '../../domain/pricing';
+import { getOverrideScope } from '../../domain/pricing/plan/overrideScope';
 import { useTextContext } from '../../i18n';
 import { useAppStore } from '../../stores/AppContext';
 import { describeCase, describeRowTitle } from './describeRateRow';
@@ -8,8 +9,6 @@ import { RateOverrideForm } from './RateOverrideForm';
 import { RateSourceFacts } from './RateSourceFacts';
 import { RateSummary } from './RateSummary';
 import { useRateRows } from './useRateRows';
-
-const ORIGIN_SCOPED_KINDS = ['customsDuty', 'tariff'];
 
 /** Finds a picker row by its own id, or else the applied row of a schedule. */
 function findRow(rows, rateId) {
@@ -21,12 +20,16 @@ function findRow(rows, rateId) {
   );
 }
 
-function describeOverrideScope({ schedule }, { category, originCountry }, t) {
-  return originCountry && ORIGIN_SCOPED_KINDS.includes(schedule.kind)
-    ? t(`rates.ownRateScope.${category}FromOrigin`, {
-        origin: t(`countries.${originCountry}`),
-      })
-    : t(`rates.ownRateScope.${category}`);
+function describeOverrideScope({ schedule, officialRates }, build, t) {
+  const { category, originCountry } = getOverrideScope(schedule, build);
+  const goods = t(`rates.goods.${category ?? 'all'}`);
+  if (originCountry && build.originCountry) {
+    const origin = t(`countries.${originCountry}`);
+    return t('rates.ownRateScope.origin', { goods, origin });
+  }
+  return officialRates.length > 0
+    ? t('rates.ownRateScope.category', { goods })
+    : t('rates.ownRateScope.gap', { goods });
 }
 
 function RateDetails({ row, input, onChangeMarket, onClose }) {
@@ -35,7 +38,7 @@ function RateDetails({ row, input, onChangeMarket, onClose }) {
   const rateId = row.schedule.id;
   const isMissing = row.status === 'missing';
   const [isEditing, setIsEditing] = useState(isMissing);
-  const officialRates = row.officialRates.filter(rate => rate.amount !== null);
+  const { officialRates } = row;
 
   function saveOverride(fields) {
     onChangeMarket(setRateOverride(market, { rateId, ...fields, ...context }));
@@ -46,7 +49,10 @@ function RateDetails({ row, input, onChangeMarket, onClose }) {
     return (
       <>
         {isMissing ? (
-          <Notice tone="warning" message={t('rates.missingMessage')} />
+          <Notice
+            tone="warning"
+            message={t('rates.missingMessage', { context: row.schedule.kind })}
+          />
         ) : (
           <RateSummary row={row} currency={market.currency} />
         )}

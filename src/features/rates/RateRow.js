@@ -1,20 +1,20 @@
 import { View } from 'react-native';
 import { AppText, Icon, Touchable } from '../../components';
+import { describeSchedule } from '../../domain/pricing';
 import { useTextContext } from '../../i18n';
 import { createStylesHook, spacing } from '../../theme';
 import {
   describeRowAmount,
   describeRowCost,
-  describeRowProvenance,
   describeRowTitle,
 } from './describeRateRow';
+import { RateProvenance } from './RateProvenance';
 import { RateRowBadges } from './RateRowBadges';
 
 function RowContent({ row, currency, isApplied }) {
   const text = useTextContext();
   const styles = useStyles();
   const cost = describeRowCost(row, currency, text);
-  const provenance = describeRowProvenance(row, text);
   const isCharged = isApplied && row.status === 'charged';
   return (
     <View style={styles.body}>
@@ -38,6 +38,7 @@ function RowContent({ row, currency, isApplied }) {
         variant="caption"
         color={row.status === 'missing' ? 'danger' : 'text'}
       >
+        {row.option && `${describeSchedule(row.schedule, text)}: `}
         {describeRowAmount(row, text)}
       </AppText>
       {row.status === 'skipped' && (
@@ -45,11 +46,11 @@ function RowContent({ row, currency, isApplied }) {
           {text.t(`rates.skipped.${row.skippedBecause}`)}
         </AppText>
       )}
-      {provenance ? (
-        <AppText variant="caption" color="secondaryText">
-          {provenance}
-        </AppText>
-      ) : null}
+      {row.rates
+        .filter(rate => !rate.isOverride)
+        .map(rate => (
+          <RateProvenance key={rate.id} rate={rate} />
+        ))}
     </View>
   );
 }

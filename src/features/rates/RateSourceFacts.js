@@ -31,7 +31,6 @@ export function RateSourceFacts({ rate, showsAmount }) {
     scope: describeRateScope(rate, text),
     period: describePeriod(rate, text),
     source,
-    sourceDate,
     checkedOn: format.formatDate(rate.checkedOn),
   };
 
@@ -48,7 +47,12 @@ export function RateSourceFacts({ rate, showsAmount }) {
       {Object.entries(facts)
         .filter(([, value]) => value)
         .map(([name, value]) => (
-          <FactRow key={name} label={t(`rates.facts.${name}`)} value={value} />
+          <FactRow
+            key={name}
+            label={t(`rates.facts.${name}`)}
+            value={value}
+            caption={name === 'source' && sourceDate}
+          />
         ))}
       {url && (
         <Button

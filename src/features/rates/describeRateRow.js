@@ -1,7 +1,6 @@
 import {
   describeRateAmount,
   describeRateOption,
-  describeRateSource,
   describeSchedule,
 } from '../../domain/pricing';
 
@@ -25,17 +24,6 @@ export function describeRowCost({ costPerCase }, currency, { format }) {
   return costPerCase === null
     ? null
     : format.formatMoney(costPerCase, currency);
-}
-
-/** Returns the source, the source's own date and the check date of each official rate. */
-export function describeRowProvenance({ rates }, text) {
-  const lines = rates
-    .filter(rate => !rate.isOverride)
-    .map(rate => {
-      const { source, sourceDate, checked } = describeRateSource(rate, text);
-      return [source, sourceDate, checked].filter(Boolean).join(' · ');
-    });
-  return [...new Set(lines)].join('\n');
 }
 
 /** Returns the case that costs are quoted for: 'Wine · 12 × 750 ml · 12.5%'. */

@@ -5,6 +5,7 @@ const FIELDS_WITHOUT_PRICE_EFFECT = new Set([
   'effectiveTo',
   'estimate',
   'id',
+  'isUnofficialCopy',
   'source',
   'sourceAsOf',
   'sourceKind',

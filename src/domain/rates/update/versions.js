@@ -2,9 +2,11 @@ const parseVersion = version => version.split('.').map(Number);
 
 /** Returns a number above 0 when `left` is newer, 0 when equal, else below 0. */
 export function compareVersions(left, right) {
+  const leftParts = parseVersion(left);
   const rightParts = parseVersion(right);
-  const differences = parseVersion(left).map(
-    (part, index) => part - rightParts[index],
+  const differences = Array.from(
+    { length: Math.max(leftParts.length, rightParts.length) },
+    (_, index) => (leftParts[index] ?? 0) - (rightParts[index] ?? 0),
   );
   return differences.find(difference => difference !== 0) ?? 0;
 }

@@ -3,6 +3,7 @@ import { compareVersions, createNextVersion } from './versions';
 test.each([
   ['2027.01.10.10', '2027.01.10.9', 1],
   ['2027.01.10.1', '2027.01.10.1', 0],
+  ['2027.01.10', '2027.01.10.1', -1],
   ['2026.12.31.5', '2027.01.01.1', -1],
 ])('compareVersions(%s, %s) has the sign %d', (left, right, expectedSign) => {
   expect(Math.sign(compareVersions(left, right))).toBe(expectedSign);
