@@ -7,6 +7,7 @@ import {
 } from 'react-native-safe-area-context';
 import { BackgroundTasks } from './BackgroundTasks';
 import { RootErrorBoundary, SheetHost, ToastHost } from './components';
+import { StorageFaultBanner } from './features/library/StorageFaultBanner';
 import { PreferencesProvider } from './features/preferences/PreferencesProvider';
 import { UpgradeSheet } from './features/pro';
 import { AppLayout } from './navigation/AppLayout';
@@ -28,7 +29,9 @@ export function App({ services }) {
             <RootErrorBoundary>
               <NavigationProvider>
                 <SheetHost>
-                  <AppLayout />
+                  <StorageFaultBanner>
+                    <AppLayout />
+                  </StorageFaultBanner>
                   <UpgradeSheet />
                   <BackgroundTasks />
                 </SheetHost>
