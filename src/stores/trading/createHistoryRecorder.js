@@ -1,0 +1,145 @@
+import { createEntryId, createSnapshot, isSameSnapshot } from './historyEntry';
+
+export const AUTO_SAVE_DELAY_MS = 2000;
+export const EDIT_RUN_TIMEOUT_MS = 60_000;
+
+/**
+ * Returns true if the edit from `previous` to `build` starts another quote:
+ * another build or market, or a named product given another name or category.
+ * `isTypingName` means that the edit before this one also changed the name.
+ */
+function startsNewQuote(previous, build, isTypingName) {
+  if (build.id !== previous.id || build.marketId !== previous.marketId) {
+    return true;
+  }
+  const isRenamed = build.productName !== previous.productName && !isTypingName;
+  return (
+    previous.productName !== '' &&
+    (isRenamed || build.category !== previous.category)
+  );
+}
+
+/**
+ * Decides when the current build becomes an entry. A run of edits shares one
+ * entry, which each auto-save updates. Once the run ends, that entry is final.
+ */
+export function createHistoryRecorder({ services, stores, saveEntry }) {
+  const getTime = () => services.clock.getNow().getTime();
+  let pendingSnapshot = null;
+  let saveTimer;
+  let lastEntry = null;
+  let lastIdTime = 0;
+  let lastEditTime = 0;
+  let isRunOpen = false;
+  let isTypingName = false;
+
+  function createNextId() {
+    lastIdTime = Math.max(getTime(), lastIdTime + 1);
+    return createEntryId(lastIdTime);
+  }
+
+  function canUpdateLastEntry({ buildSnapshot }) {
+    return (
+      isRunOpen &&
+      buildSnapshot.productName.startsWith(lastEntry.buildSnapshot.productName)
+    );
+  }
+
+  function writeEntry(snapshot, { id = createNextId(), isAutoSaved }) {
+    const savedAt = services.clock.getNow().toISOString();
+    lastEntry = { id, ...snapshot, savedAt, isAutoSaved };
+    isRunOpen = isAutoSaved;
+    saveEntry(lastEntry);
+  }
+
+  function cancelPendingSave() {
+    clearTimeout(saveTimer);
+    pendingSnapshot = null;
+  }
+
+  function flushPendingSave() {
+    const snapshot = pendingSnapshot;
+    cancelPendingSave();
+    if (snapshot && !(lastEntry && isSameSnapshot(lastEntry, snapshot))) {
+      const id = canUpdateLastEntry(snapshot) ? lastEntry.id : undefined;
+      writeEntry(snapshot, { id, isAutoSaved: true });
+    }
+  }
+
+  function endEditRun() {
+    flushPendingSave();
+    isRunOpen = false;
+  }
+
+  function recordEdit(pricing, previousPricing) {
+    const build = pricing.input?.build;
+    const previous = previousPricing.input?.build;
+    if (build === previous) {
+      return;
+    }
+    if (
+      !build ||
+      !previous ||
+      getTime() - lastEditTime > EDIT_RUN_TIMEOUT_MS ||
+      startsNewQuote(previous, build, isTypingName)
+    ) {
+      endEditRun();
+    }
+    lastEditTime = getTime();
+    isTypingName =
+      build?.id === previous?.id && build.productName !== previous.productName;
+
+    cancelPendingSave();
+    if (pricing.result?.ok && stores.pro.getState().isPro) {
+      pendingSnapshot = createSnapshot(pricing);
+      saveTimer = setTimeout(flushPendingSave, AUTO_SAVE_DELAY_MS);
+    }
+  }
+
+  return {
+    /** Records edits of the current build until the returned function is called. */
+    startAutoSave() {
+      const unsubscribe = stores.pricing.subscribe(recordEdit);
+      return () => {
+        unsubscribe();
+        endEditRun();
+      };
+    },
+
+    /** Writes any pending auto-save. The next edit starts a new entry. */
+    endEditRun,
+
+    /** Saves the build as a final entry. Returns false if it has no price. */
+    saveCurrentBuild() {
+      const pricing = stores.pricing.getState();
+      if (!pricing.result?.ok) {
+        return false;
+      }
+      cancelPendingSave();
+      const snapshot = createSnapshot(pricing);
+      const isUnchanged = lastEntry && isSameSnapshot(lastEntry, snapshot);
+      if (!isUnchanged || lastEntry.isAutoSaved) {
+        const isUpdate = isUnchanged || canUpdateLastEntry(snapshot);
+        const id = isUpdate ? lastEntry.id : undefined;
+        writeEntry(snapshot, { id, isAutoSaved: false });
+      }
+      return true;
+    },
+
+    /** Makes the build of `entry` current. That alone adds no entry. */
+    openEntry(entry) {
+      endEditRun();
+      stores.build.getState().openBuild(entry.buildSnapshot);
+      cancelPendingSave();
+      isTypingName = false;
+    },
+
+    /** Stops updating or comparing with entries that something else changed. */
+    forgetEntries(entryIds) {
+      if (entryIds.includes(lastEntry?.id)) {
+        lastEntry = null;
+        isRunOpen = false;
+      }
+    },
+  };
+}
