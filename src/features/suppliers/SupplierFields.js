@@ -1,0 +1,84 @@
+import {
+  Card,
+  CurrencyInput,
+  DecimalInput,
+  DiscountsInput,
+  InputRow,
+  LabeledInput,
+  OriginInput,
+  SegmentedControl,
+} from '../../components';
+import { describeError } from '../../domain/pricing';
+import { useTextContext } from '../../i18n';
+
+const BASES = ['FOB', 'EXW'];
+const MAX_NAME_LENGTH = 120;
+
+export function SupplierFields({ draft, errors, onChange }) {
+  const text = useTextContext();
+  const { t } = text;
+
+  function describeFieldError(fieldName) {
+    const error = errors.find(({ field }) => field === fieldName);
+    return error && describeError(error, text);
+  }
+
+  const getInputProps = field => ({
+    value: draft[field],
+    error: describeFieldError(field),
+    onChange: value => onChange({ ...draft, [field]: value }),
+  });
+
+  return (
+    <>
+      <Card icon="truck-outline" title={t('suppliers.supplier')}>
+        <LabeledInput
+          label={t('suppliers.name')}
+          maxLength={MAX_NAME_LENGTH}
+          autoCapitalize="words"
+          autoCorrect={false}
+          {...getInputProps('name')}
+          error={describeFieldError('name') && t('suppliers.nameRequired')}
+        />
+        <OriginInput
+          hint={t('suppliers.originHint')}
+          {...getInputProps('tariffOrigin')}
+        />
+      </Card>
+      <Card
+        icon="cash-multiple"
+        title={t('suppliers.terms')}
+        accessory={
+          <SegmentedControl
+            label={t('build.basis')}
+            options={BASES.map(value => ({
+              value,
+              label: t(`product.basis.${value}`),
+            }))}
+            value={draft.basis}
+            onChange={basis => onChange({ ...draft, basis })}
+          />
+        }
+      >
+        <InputRow>
+          <CurrencyInput {...getInputProps('currency')} />
+          {draft.basis === 'EXW' && (
+            <DecimalInput
+              label={t('build.freightToPort')}
+              currency={draft.currency}
+              suffix={t('common.perCase')}
+              {...getInputProps('freightToPort')}
+            />
+          )}
+        </InputRow>
+        <DiscountsInput
+          discounts={draft.discounts}
+          errors={draft.discounts.map((_, index) =>
+            describeFieldError(`discounts.${index}`),
+          )}
+          onChange={discounts => onChange({ ...draft, discounts })}
+        />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { Decimal } from '../../domain/numbers';
+
+// The solver gives more than two decimals only where cents miss the target.
+const SOLUTION_DECIMALS = 4;
+
+/** Formats a value of the quantity `solveFor`, in that quantity's own unit. */
+export function formatSolvedValue(value, context, { isSigned } = {}) {
+  const { solveFor, input, format } = context;
+  if (solveFor === 'margin') {
+    const sign = isSigned && !new Decimal(value).isNegative() ? '+' : '';
+    return sign + format.formatPercent(value);
+  }
+  const currency =
+    solveFor === 'fob' ? input.build.buyCurrency : input.market.currency;
+  return format.formatMoney(value, currency, {
+    maxDecimals: SOLUTION_DECIMALS,
+    isSigned,
+  });
+}
+
+/** Formats the solved value less today's, or returns null without the latter. */
+export function formatChange({ value, currentValue }, context) {
+  if (typeof currentValue !== 'string') {
+    return null;
+  }
+  const change = new Decimal(value).minus(currentValue).toFixed();
+  return formatSolvedValue(change, context, { isSigned: true });
+}
+
+/** Returns "Ex-cellars per bottle": the basis and unit of the build's price. */
+export function describeCostUnit({ basis, priceUnit }, t) {
+  return `${t(`product.basis.${basis}`)} ${t(`product.priceUnit.${priceUnit}`)}`;
+}

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { showTab, showToast } from '../../components';
+import { applySolution } from '../../domain/pricing';
+import { useTextContext } from '../../i18n';
+import { useStores } from '../../stores/AppContext';
+import { formatSolvedValue } from './describeAnswer';
+
+/** Returns a function that writes a solution to the build or its market. */
+export function useApplySolution() {
+  const { t, format } = useTextContext();
+  const navigation = useNavigation();
+  const stores = useStores();
+
+  return function applyToBuild(input, solveFor, { value, stepId }) {
+    function saveRecords({ build, market }) {
+      if (solveFor === 'margin') {
+        stores.markets.getState().saveMarket(market);
+      }
+      stores.build.getState().updateBuild(build);
+    }
+
+    saveRecords(applySolution(input, { solveFor, value, stepId }));
+    showTab(navigation, 'Build');
+    showToast({
+      message: t(`target.applied.${solveFor}`, {
+        value: formatSolvedValue(value, { solveFor, input, format }),
+      }),
+      action: { label: t('common.undo'), onPress: () => saveRecords(input) },
+    });
+  };
+}

@@ -1,0 +1,117 @@
+import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { AppText, Touchable } from '../../components';
+import { createStylesHook, spacing } from '../../theme';
+import { getColumnWidths } from './getColumnWidths';
+import { LabeledFigures } from './LabeledFigures';
+
+// The screen's and the card's horizontal padding, until the table is measured.
+const ESTIMATED_INSET = 54;
+
+function describeRow({ title, caption, figures = [] }, labels) {
+  const cells = figures.map((figure, index) => `${labels[index]} ${figure}`);
+  return [title, caption, ...cells].filter(Boolean).join(', ');
+}
+
+function FigureRow({ row, labels, columnWidths }) {
+  const styles = useStyles();
+  const { title, caption, badge, figures, isCurrent, onPress, trailing } = row;
+  const Container = onPress ? Touchable : View;
+  return (
+    <View style={styles.row}>
+      <Container
+        accessible
+        aria-label={onPress && describeRow(row, labels)}
+        aria-current={isCurrent}
+        onPress={onPress}
+        style={[styles.content, columnWidths && styles.columns]}
+      >
+        <View style={[styles.titles, columnWidths && styles.fill]}>
+          <AppText variant="strong" color={isCurrent ? 'accentText' : 'text'}>
+            {title}
+          </AppText>
+          {caption ? (
+            <AppText variant="caption" color="secondaryText">
+              {caption}
+            </AppText>
+          ) : null}
+          {badge}
+        </View>
+        {figures && !columnWidths && (
+          <LabeledFigures labels={labels} figures={figures} />
+        )}
+        {columnWidths &&
+          figures?.map((figure, index) => (
+            <AppText
+              key={labels[index]}
+              variant={index === figures.length - 1 ? 'figure' : 'body'}
+              style={[styles.cell, { minWidth: columnWidths[index] }]}
+            >
+              {figure}
+            </AppText>
+          ))}
+      </Container>
+      {trailing}
+    </View>
+  );
+}
+
+/**
+ * A table of `rows`: `{ key, title, caption, badge, figures, isCurrent, onPress,
+ * trailing }`. `figures` are strings that match `labels`; the last is the main
+ * one. Where the columns do not fit, the figures move below their title.
+ */
+export function FigureTable({ titleLabel, labels, rows }) {
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const [tableWidth, setTableWidth] = useState(width - ESTIMATED_INSET);
+  const columnWidths = getColumnWidths({
+    labels,
+    figureRows: rows.map(row => row.figures).filter(Boolean),
+    tableWidth,
+    fontScale,
+  });
+  return (
+    <View onLayout={event => setTableWidth(event.nativeEvent.layout.width)}>
+      <View aria-hidden style={styles.header}>
+        <AppText variant="label" color="secondaryText" style={styles.fill}>
+          {titleLabel}
+        </AppText>
+        {columnWidths?.map((minWidth, index) => (
+          <AppText
+            key={labels[index]}
+            variant="label"
+            color="secondaryText"
+            style={[styles.cell, { minWidth }]}
+          >
+            {labels[index]}
+          </AppText>
+        ))}
+      </View>
+      {rows.map(row => (
+        <FigureRow
+          key={row.key}
+          row={row}
+          labels={labels}
+          columnWidths={columnWidths}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  header: { flexDirection: 'row', paddingTop: 10, paddingBottom: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  content: { flex: 1, rowGap: spacing.sm, paddingVertical: spacing.md },
+  columns: { flexDirection: 'row', alignItems: 'center' },
+  titles: { alignItems: 'flex-start', gap: 2 },
+  fill: { flex: 1 },
+  cell: { textAlign: 'right' },
+}));

@@ -1,0 +1,34 @@
+import { Screen } from '../components';
+import { TargetSolver } from '../features/target/TargetSolver';
+import { BuildToolGate } from '../features/trading/BuildToolGate';
+import { describeBuildInMarket } from '../features/trading/describeBuild';
+import { NoPriceView } from '../features/trading/NoPriceView';
+import { useTextContext } from '../i18n';
+import { useAppStore } from '../stores/AppContext';
+
+function TargetContent() {
+  const text = useTextContext();
+  const { input, result } = useAppStore('pricing');
+  // The cost can be the unknown, so only the other errors stop the solver.
+  const errors = (result.errors ?? []).filter(({ field }) => field !== 'price');
+  if (result.needsPro || errors.length > 0) {
+    return (
+      <Screen
+        title={text.t('target.title')}
+        subtitle={describeBuildInMarket(input, text)}
+      >
+        <NoPriceView icon="crosshairs" result={{ ...result, errors }} />
+      </Screen>
+    );
+  }
+  return <TargetSolver input={input} result={result} />;
+}
+
+export function TargetScreen() {
+  const { t } = useTextContext();
+  return (
+    <BuildToolGate title={t('target.title')}>
+      <TargetContent />
+    </BuildToolGate>
+  );
+}
