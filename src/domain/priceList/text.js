@@ -30,3 +30,23 @@ export function memoize(compute) {
     return value;
   };
 }
+
+/** Returns the runs of letters in a folded text. */
+export const splitWords = text => text.match(/[a-z]+/g) ?? [];
+
+/** Inverts `{key: 'word word'}` into a Map from each word to its key. */
+export function createWordIndex(wordsByKey) {
+  return new Map(
+    Object.entries(wordsByKey).flatMap(([key, words]) =>
+      words.split(' ').map(word => [word, key]),
+    ),
+  );
+}
+
+const BLANK_TEXT = /^(?:[-–—_.?/ ]*|n\/?a|n\.[ad]\.?|null|none)$/i;
+
+/** Returns true for an empty cell or a placeholder such as '-' or 'N/A'. */
+export const isBlank = cell => cell === '' || BLANK_TEXT.test(cell);
+
+export const collapseWhitespace = cell =>
+  String(cell).replace(/\s{2,}|[^\S ]/g, ' ');

@@ -29,7 +29,7 @@ function getFileTypes(kind) {
 }
 
 /** The file system module takes paths, and does not decode a URI's escapes. */
-function convertUriToPath(uri) {
+export function convertUriToPath(uri) {
   return uri.startsWith(FILE_SCHEME)
     ? decodeURIComponent(uri.slice(FILE_SCHEME.length))
     : uri;

@@ -1,1 +1,5 @@
-export const createListsStores = () => ({});
+import { createPriceListsStore } from './createPriceListsStore';
+
+export const createListsStores = context => ({
+  priceLists: createPriceListsStore(context),
+});

@@ -18,7 +18,7 @@ const UNIT = `[ -]?(${UNIT_SOURCE})(?![a-wyz']|x[a-z])\\.?`;
 const END = '(?!\\d|[.,]\\d| ?(?:[%°]|y(?:o|rs?|ears?)?\\b|ann?[oi]?s?\\b))';
 const BOTTLES = `(?: ?(?:${BOTTLE_SOURCE})\\.?)`;
 const CASE_WORDS =
-  'owc|cbo|neutre|cases?|cs|pack|caja|caisse|cartone?|karton|kiste|cassa|cart|conf|c\\.o\\.';
+  'owc|occ|ocb|ogb|cbo|ctn|neutre|cases?|cs|pack|caja|caisse|cartone?|karton|kiste|cassa|cart|conf|c\\.o\\.';
 const MAX_MULTIPACK_ML = 500;
 
 const convert = (figure, unit) => convertMeasure(figure, normalizeUnit(unit));
@@ -81,6 +81,10 @@ export const NOTATIONS = [
     `${COUNT}/(35|50|70|75|100|150|175|300)/\\d\\d(?:[.,]\\d)?(?!\\d)`,
     (count, figure) => readCountedMeasure(count, figure, 'cl'),
   ),
+  // 500cl alone can be a mislabelled 500 ml, but a jeroboam cannot.
+  createNotation(/jero/, 'jeroboam\\W{1,3}500 ?cl\\b', () => ({
+    sizeMl: 5000,
+  })),
   // 750ml
   createNotation(/\d/, `${START}${FIGURE}${UNIT}`, readMeasure),
   // 12/750, 4x0.2
@@ -116,19 +120,19 @@ export const NOTATIONS = [
   // OWC6, case of 6, caja de 12; short codes take no space: OC/12, CC6, C/6.
   createNotation(
     /\d/,
-    `(?<![a-z'])(?:(?:${CASE_WORDS})[ :/-]{0,2}(?:(?:of|de|da|di|x) ?)?|box of |(?:oc|cb|cc|ct|co)[x/-]?|c/)(\\d{1,3})${END}`,
+    `(?<![a-z'])(?:(?:${CASE_WORDS})[ :/(-]{0,2}(?:(?:of|de|da|di|x) ?)?|box of |(?:oc|cb|cc|ct|co)[x/-]?|c/)(\\d{1,3})${END}`,
     readCount,
   ),
   // 6-pack, 12pk, 6er, 12/cs, 6 bottles
   createNotation(
     /\d/,
-    `${COUNT}(?:er\\b(?! cru)(?<!\\b1er)|[ -]?(?:packs?|pk|uds)\\b| ?(?:/|per )(?:case|cs)\\b|(?= ?(?:bottles|bouteilles|botellas|bottiglie|flaschen|btl?e?s|blles|magnums)\\b))`,
+    `${COUNT}(?:er\\b(?! cru)(?<!\\b1er)|[ -]?(?:packs?|pk|uds)\\b| ?(?:/|per )(?:case|cs)\\b|(?<!\\d{3})(?= ?(?:bottles|bouteilles|botellas|bottiglie|flaschen|btl?e?s|blles|magnums)\\b))`,
     readCount,
   ),
   // de 1 Mag, 3 x magnum. Elsewhere, a number before a format can be a vintage.
   createNotation(
     /\d/,
-    `(?:^ *|\\( ?|\\b(?:de|of|da) )(\\d{1,2}) ?(?:x ?)?(?=(?:${BOTTLE_SOURCE}|mag|magnum|jeroboam)\\b)|${COUNT} ?x ?(?=(?:${BOTTLE_SOURCE}|mags?|magnums?|half|double)\\b)`,
+    `(?:^ *|\\( ?|\\b(?:de|of|da) )(\\d{1,2}) ?(?:x ?)?(?=(?:${BOTTLE_SOURCE}|mag|magnum|jeroboam)\\b)|${COUNT} ?x ?(?=(?:${BOTTLE_SOURCE}|mags?|magnums?|half|halves|double)\\b)`,
     (leadingCount, count) => readCount(leadingCount ?? count),
   ),
 ];

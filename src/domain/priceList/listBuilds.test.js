@@ -1,0 +1,34 @@
+import { createListTerms, getListBuilds } from '.';
+import { createMarket } from '../pricing';
+import { bundledRateSet as rateSet } from '../rates';
+
+const ukMarket = createMarket({ country: 'UK', rateSet });
+const irishMarket = createMarket({ country: 'IE', rateSet });
+const ROW = { name: 'Rioja', price: '60', originCountry: null, status: 'ok' };
+
+function getBuilds(rows, { market = ukMarket, terms } = {}) {
+  const list = { rows, terms: { ...createListTerms(ukMarket), ...terms } };
+  const exchangeRates = {
+    'GBP/EUR': { rate: '1.15', source: 'manual', date: '2027-01-15' },
+  };
+  return getListBuilds({ list, market, exchangeRates }).map(
+    ({ build }) => build,
+  );
+}
+
+test("keeps the supplier's currency when the list moves to another market", () => {
+  expect(getBuilds([ROW], { market: irishMarket })).toMatchObject([
+    { price: '60', buyCurrency: 'GBP', fxRate: '1.15', marketCurrency: 'EUR' },
+  ]);
+});
+
+test("gives the terms' origin only to rows without one", () => {
+  const builds = getBuilds([ROW, { ...ROW, originCountry: 'IT' }], {
+    terms: { originCountry: 'ES' },
+  });
+  expect(builds.map(build => build.originCountry)).toEqual(['ES', 'IT']);
+});
+
+test('leaves out error rows', () => {
+  expect(getBuilds([{ ...ROW, status: 'error' }])).toEqual([]);
+});
