@@ -1,0 +1,41 @@
+import { createListBuild, getListTerms } from '../../priceList';
+import { createListPricer, moveBuildToMarket, priceBuild } from '../../pricing';
+
+const addTierPrices = prices => ({
+  ...prices,
+  tierPrices: prices.tiers.map(tier => tier.price),
+});
+
+/**
+ * Returns `priceProduct(product)` → `{ build, result }` in `market`. A product
+ * is `{ build }` or `{ list, row }`. A priced result has `tierPrices` and `deals`.
+ */
+export function createProductPricer({ market, exchangeRates, rateSet, date }) {
+  const listPricers = new Map();
+
+  function priceListRow({ list, row }) {
+    if (!listPricers.has(list)) {
+      const terms = getListTerms({ list, market, exchangeRates });
+      const priceRow = createListPricer({ build: terms, market, rateSet, date });
+      listPricers.set(list, { terms, priceRow });
+    }
+    const { terms, priceRow } = listPricers.get(list);
+    return {
+      build: createListBuild(terms, row),
+      result: { ...priceRow(row), deals: [] },
+    };
+  }
+
+  function priceSingleBuild(product) {
+    const build = moveBuildToMarket(product.build, { market, exchangeRates });
+    const result = priceBuild({ build, market, rateSet, date });
+    if (!result.ok) {
+      return { build, result };
+    }
+    const deals = result.deals.filter(deal => deal.ok).map(addTierPrices);
+    return { build, result: { ...addTierPrices(result), deals } };
+  }
+
+  return product =>
+    product.list ? priceListRow(product) : priceSingleBuild(product);
+}
