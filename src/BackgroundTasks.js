@@ -1,5 +1,7 @@
 import { useCalendarRefresh } from './features/build/useCalendarRefresh';
+import { useMenuCommands } from './features/commands/useMenuCommands';
 import { useFileDrops } from './features/desktop/useFileDrops';
+import { useHistoryAutoSave } from './features/history/useHistoryAutoSave';
 import { useBillingStatus } from './features/pro';
 import { useDailyRateCheck } from './features/rates/useDailyRateCheck';
 import { useSyncSchedule } from './features/sync/useSyncSchedule';
@@ -11,6 +13,8 @@ export function BackgroundTasks() {
   useBillingStatus();
   useDailyRateCheck();
   useSyncSchedule();
+  useHistoryAutoSave();
+  useMenuCommands();
   useFileDrops();
   useWidgetUpdates();
   useWidgetTaps();

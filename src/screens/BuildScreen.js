@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FormScrollView, IconButton, Screen } from '../components';
+import { BuildExportButton } from '../features/build/BuildExportButton';
 import { BuildForm } from '../features/build/BuildForm';
 import { MarketButton } from '../features/build/MarketButton';
 import { OutletSwitch } from '../features/build/OutletSwitch';
@@ -32,6 +33,7 @@ export function BuildScreen() {
             label={t('build.startNewBuild')}
             onPress={startNewBuild}
           />
+          <BuildExportButton />
         </>
       }
     >

@@ -1,18 +1,31 @@
-import { Screen } from '../components';
+import { IconButton, Screen } from '../components';
 import { getMarketName } from '../domain/pricing';
 import { useBuildValue, useMarket } from '../features/build/useBuildField';
 import { DetailsContent } from '../features/details/DetailsContent';
+import { usePrintBuild } from '../features/documents/usePrintBuild';
 import { useTextContext } from '../i18n';
 
 export function DetailsScreen() {
   const text = useTextContext();
+  const printBuild = usePrintBuild();
   const market = useMarket();
   const productName = useBuildValue('productName').trim();
   const subtitle = [productName, market && getMarketName(market, text)]
     .filter(Boolean)
     .join(' · ');
   return (
-    <Screen title={text.t('build.actions.details')} subtitle={subtitle}>
+    <Screen
+      title={text.t('build.actions.details')}
+      subtitle={subtitle}
+      actions={
+        <IconButton
+          icon="printer-outline"
+          variant="accent"
+          label={text.t('details.print')}
+          onPress={printBuild}
+        />
+      }
+    >
       <DetailsContent />
     </Screen>
   );

@@ -7,6 +7,7 @@ import {
 } from '../../components';
 import { setBasis, setBuyCurrency } from '../../domain/pricing';
 import { ExchangeRateField } from '../exchangeRates/ExchangeRateField';
+import { SupplierInput } from '../suppliers/SupplierInput';
 import { BuildDecimalInput } from './BuildDecimalInput';
 import { BuildDiscountsInput } from './BuildDiscountsInput';
 import { PriceInput } from './PriceInput';
@@ -69,6 +70,7 @@ export function CostCard() {
         </InputRow>
       )}
       <BuildDiscountsInput />
+      <SupplierInput />
     </Card>
   );
 }

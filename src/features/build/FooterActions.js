@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Icon, Touchable } from '../../components';
 import { createStylesHook, spacing } from '../../theme';
+import { useSaveBuild } from '../history/useSaveBuild';
 import { usePro } from '../pro';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
@@ -13,7 +14,7 @@ export function FooterActions() {
   const styles = useStyles();
   const navigation = useNavigation();
   const { requirePro } = usePro();
-  const saveBuild = () => requirePro('history');
+  const saveBuild = useSaveBuild();
 
   // With the keyboard open, a small phone needs this room for the inputs.
   if (useIsKeyboardVisible()) {

@@ -9,7 +9,15 @@ import { useCopyPrice } from './useCopyPrice';
 const MAX_FULL_SIZE_LENGTH = 24;
 const FIGURE_MAX_FONT_SCALE = 1.3;
 
-function PriceFigure({ name, label, amount, currency, isMain, isCompact }) {
+function PriceFigure({
+  name,
+  label,
+  amount,
+  currency,
+  isMain,
+  isCompact,
+  menuActions,
+}) {
   const { t, format } = useTextContext();
   const copyPrice = useCopyPrice();
   const price = format.formatMoney(amount, currency);
@@ -17,7 +25,9 @@ function PriceFigure({ name, label, amount, currency, isMain, isCompact }) {
   const copyFigure = () => copyPrice(amount, currency);
   const sizeStyles = isCompact ? compactSizes : regularSizes;
   return (
-    <ContextMenu actions={[{ title: copyTitle, onPress: copyFigure }]}>
+    <ContextMenu
+      actions={[{ title: copyTitle, onPress: copyFigure }, ...menuActions]}
+    >
       <Touchable
         aria-label={`${copyTitle}, ${price}`}
         onPress={copyFigure}
@@ -54,13 +64,14 @@ function describeOutlet(result, outlet, text) {
 }
 
 /** The case, bottle and shelf (or list) prices. A tap copies one. */
-export function PriceFigures({ result, outlet }) {
+export function PriceFigures({ result, outlet, menuActions = [] }) {
   const text = useTextContext();
   const { casePrice, bottlePrice, outletPrice, currency } = result;
   const textLength = [casePrice, bottlePrice, outletPrice]
     .map(amount => text.format.formatMoney(amount, currency))
     .join('').length;
   const figureProps = {
+    menuActions,
     currency,
     isCompact: textLength > MAX_FULL_SIZE_LENGTH,
   };

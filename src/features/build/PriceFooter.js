@@ -2,19 +2,26 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useAppStore } from '../../stores/AppContext';
 import { createStylesHook, radii, spacing } from '../../theme';
+import { useCommandActions } from '../commands/useCommandActions';
 import { RateDetailsSheet } from '../rates/RateDetailsSheet';
 import { FooterActions } from './FooterActions';
 import { NoPriceMessage } from './NoPriceMessage';
 import { PriceFigures } from './PriceFigures';
 import { useMarket } from './useBuildField';
 
-function FooterPrices({ onEnterRate }) {
+const CONTEXT_COMMAND_IDS = ['saveBuild', 'printBuild', 'compareMarkets'];
+
+function FooterPrices({ menuActions, onEnterRate }) {
   const { input, result } = useAppStore('pricing');
   if (!result) {
     return null;
   }
   return result.ok ? (
-    <PriceFigures result={result} outlet={input.build.outlet} />
+    <PriceFigures
+      result={result}
+      outlet={input.build.outlet}
+      menuActions={menuActions}
+    />
   ) : (
     <NoPriceMessage
       result={result}
@@ -27,11 +34,15 @@ function FooterPrices({ onEnterRate }) {
 export function PriceFooter() {
   const styles = useStyles();
   const market = useMarket();
+  const menuActions = useCommandActions(CONTEXT_COMMAND_IDS);
   const [missingRateId, setMissingRateId] = useState(null);
   return (
     <View style={styles.footer}>
       <View style={styles.prices}>
-        <FooterPrices onEnterRate={setMissingRateId} />
+        <FooterPrices
+          menuActions={menuActions}
+          onEnterRate={setMissingRateId}
+        />
       </View>
       <FooterActions />
       <RateDetailsSheet

@@ -49,6 +49,10 @@ const COMMANDS = [
   },
 ];
 
+export function getCommandTitle(commandId, t) {
+  return t(`commands.${commandId}`);
+}
+
 /** Returns the translated commands for `{ hasMarket, hasPrice, hasOpenSheet }`. */
 export function listCommands(state, t) {
   return COMMANDS.map(
@@ -61,7 +65,7 @@ export function listCommands(state, t) {
       isEnabled,
     }) => ({
       id,
-      title: t(`commands.${id}`),
+      title: getCommandTitle(id, t),
       menu,
       key,
       modifiers,

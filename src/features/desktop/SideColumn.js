@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, FormScrollView, SegmentedControl } from '../../components';
 import { useAppStore } from '../../stores/AppContext';
 import { createStylesHook, sizes, spacing } from '../../theme';
+import { HistoryList } from '../history/HistoryList';
 import { AppMark } from '../onboarding/AppMark';
 import { BuildSummary } from './BuildSummary';
 import { MarketPriceList } from './MarketPriceList';
@@ -15,6 +16,9 @@ function Pane({ name }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const hasMarket = useAppStore('build', state => state.market !== null);
+  if (name === 'History') {
+    return <HistoryList isCompact />;
+  }
   if (!hasMarket) {
     return (
       <AppText color="secondaryText" style={styles.empty}>
