@@ -16,7 +16,10 @@ import { useAppStore } from '../stores/AppContext';
 export function MarketsScreen() {
   const { t } = useTranslation();
   const { createMarket, compareMarkets } = useMarketActions();
-  const marketCount = useAppStore('markets', state => state.markets.length);
+  const marketCount = useAppStore(
+    'markets',
+    state => state.markets.length + state.hiddenCount,
+  );
 
   if (marketCount === 0) {
     return (
@@ -52,7 +55,6 @@ export function MarketsScreen() {
       <HiddenMarketsNotice />
       <Card isList>
         <ListRow
-          aria-label={t('markets.compareTitle')}
           icon="compare-horizontal"
           title={t('markets.compareTitle')}
           caption={t('markets.compareCaption')}

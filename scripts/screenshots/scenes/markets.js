@@ -74,7 +74,7 @@ export const SCENES = [
     name: 'listHidden',
     options: MANY_MARKETS,
     async prepare(app) {
-      await app.runStandInAction('billingRefund');
+      await app.runStandInAction('refundPro');
       await openMarkets(app);
     },
   },
@@ -128,7 +128,7 @@ export const SCENES = [
     async prepare(app) {
       await openEditor(app);
       await app.enterText(app.t('markets.name'), 'London');
-      await app.pressControl(app.t('marketEditor.ratesTitle'));
+      await app.pressControl(new RegExp(app.t('marketEditor.ratesTitle')));
     },
   },
 ];

@@ -1,37 +1,9 @@
 import { useState } from 'react';
-import { Button, DecimalInput, Notice } from '../../components';
-import {
-  CONTROL_FORMULA_STATES,
-  describeRateUnit,
-  describeSchedule,
-  ESTIMATE_STATES,
-} from '../../domain/pricing';
+import { Button, DecimalInput } from '../../components';
+import { describeRateUnit, describeSchedule } from '../../domain/pricing';
 import { useTextContext } from '../../i18n';
 import { usePro } from '../pro';
-
-function getStateMessageKey(state, isPro) {
-  const isEstimate = ESTIMATE_STATES.includes(state);
-  if (!isEstimate && !CONTROL_FORMULA_STATES.includes(state)) {
-    return 'noFormula';
-  }
-  if (!isPro) {
-    return 'locked';
-  }
-  return isEstimate ? 'estimate' : 'formula';
-}
-
-function ControlStateNotice({ state }) {
-  const { t } = useTextContext();
-  const { isPro } = usePro();
-  return (
-    <Notice
-      icon="bank-outline"
-      message={t(`markets.control.${getStateMessageKey(state, isPro)}`, {
-        state: t(`regions.${state}`),
-      })}
-    />
-  );
-}
+import { ControlStateNotice } from './ControlStateNotice';
 
 function describeHint({ isRequired, unit }, t) {
   if (!isRequired) {
@@ -91,7 +63,7 @@ export function ControlInputs({ market, controlInputs, getError, onChange }) {
   );
   return (
     <>
-      <ControlStateNotice state={market.state} />
+      <ControlStateNotice market={market} />
       {requiredInputs.map(renderInput)}
       {isPro && constants.length > 0 && !isExpanded && (
         <Button

@@ -63,7 +63,7 @@ export function MarketRow({ row, hasDivider, handle }) {
   const { editMarket, getMenuActions } = useMarketActions();
   const selectMarket = useAppStore('build', state => state.selectMarket);
   const { market, build, result, isCurrent } = row;
-  const { name, caption, price } = describeMarketPrice(row, text);
+  const { name, caption } = describeMarketPrice(row, text);
 
   return (
     <View style={[styles.row, hasDivider && styles.divider]}>
@@ -83,7 +83,7 @@ export function MarketRow({ row, hasDivider, handle }) {
       <View style={styles.fill}>
         <ContextMenu actions={getMenuActions(market)}>
           <Touchable
-            aria-label={`${t('markets.editNamed', { name })}, ${price ?? caption}`}
+            accessibilityHint={t('markets.edit')}
             onPress={() => editMarket(market)}
             style={styles.content}
           >
@@ -111,7 +111,11 @@ export function MarketRow({ row, hasDivider, handle }) {
             {result.ok && (
               <MarketPrices result={result} outlet={build.outlet} />
             )}
-            {!handle && <Icon name="chevron-right" color="secondaryText" />}
+            {!handle && (
+              <View style={styles.chevron}>
+                <Icon name="chevron-right" color="secondaryText" />
+              </View>
+            )}
           </Touchable>
         </ContextMenu>
       </View>
@@ -141,6 +145,7 @@ const useStyles = createStylesHook(colors => ({
     columnGap: 6,
     rowGap: 2,
   },
+  chevron: { marginRight: 10 },
   caption: { flexShrink: 1 },
   price: { fontSize: 17 },
   column: { alignItems: 'flex-end', gap: 2, minWidth: 104 },

@@ -21,12 +21,12 @@ function MarketOption({ row, onSelect }) {
   const { name, caption, price } = describeMarketPrice(row, useTextContext());
   return (
     <OptionRow
-      aria-label={[name, price ?? caption].join(', ')}
+      aria-label={undefined}
       label={name}
       caption={caption}
       badge={
         price && (
-          <View style={styles.price}>
+          <View style={[styles.price, !row.isCurrent && styles.uncheckedPrice]}>
             <AppText variant="figure">{price}</AppText>
             <RateBadge badge={row.result.badge} />
           </View>
@@ -69,7 +69,7 @@ function ActionTile({ icon, label, isLocked, onPress }) {
   const { t } = useTranslation();
   const tileStyles = useTileStyles();
   return (
-    <Touchable aria-label={label} onPress={onPress} style={tileStyles.tile}>
+    <Touchable onPress={onPress} style={tileStyles.tile}>
       <View style={styles.tileIcon}>
         <Icon name={icon} color="accentText" />
         {isLocked && (
@@ -134,6 +134,8 @@ export function MarketSelectorSheet({ isOpen, onClose }) {
 
 const styles = StyleSheet.create({
   price: { alignItems: 'flex-end', gap: 2 },
+  // The width of OptionRow's check mark, so that all prices align.
+  uncheckedPrice: { marginRight: 20 + spacing.sm },
   actions: { flexDirection: 'row', gap: spacing.sm },
   tileIcon: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   tileLabel: { textAlign: 'center' },

@@ -34,10 +34,18 @@ export function NewMarketForm({ form, title, hasNameInput }) {
         <JurisdictionInputs
           country={values.country}
           state={values.state}
-          countryError={getError('country')}
+          countryError={getError('country') && t('markets.countryRequired')}
           stateError={getError('state')}
           onChange={updateValues}
         />
+        {market?.stateType === 'control' && (
+          <ControlInputs
+            market={market}
+            controlInputs={form.controlInputs}
+            getError={getError}
+            onChange={changeControlAmount}
+          />
+        )}
         <CostStartInput
           value={values.costStart}
           onChange={costStart => updateValues({ costStart })}
@@ -59,14 +67,6 @@ export function NewMarketForm({ form, title, hasNameInput }) {
             onChange={gpPercent => updateValues({ gpPercent })}
           />
         </InputRow>
-        {market?.stateType === 'control' && (
-          <ControlInputs
-            market={market}
-            controlInputs={form.controlInputs}
-            getError={getError}
-            onChange={changeControlAmount}
-          />
-        )}
         {hasNameInput && (
           <MarketNameInput
             market={market}

@@ -10,7 +10,7 @@ import { useMarketActions } from '../useMarketActions';
 import { DraftNotices } from './DraftNotices';
 import { JurisdictionCard } from './JurisdictionCard';
 import { PricePreview } from './PricePreview';
-import { RetailCard } from './RetailCard';
+import { MarginsCard } from './MarginsCard';
 import { SaveFirstSheet } from './SaveFirstSheet';
 import { StepsCard } from './StepsCard';
 import { useDraftPricing } from './useDraftPricing';
@@ -66,7 +66,7 @@ export function MarketEditor({ initialMarket }) {
       <View style={isWide ? styles.columns : styles.stack}>
         <View style={[styles.stack, isWide && styles.column]}>
           <JurisdictionCard editor={editor} />
-          <RetailCard editor={editor} result={pricing.result} />
+          <MarginsCard editor={editor} result={pricing.result} />
         </View>
         <View style={[styles.stack, isWide && styles.column]}>
           <StepsCard
@@ -87,6 +87,7 @@ export function MarketEditor({ initialMarket }) {
                 icon="content-copy"
                 variant="secondary"
                 style={styles.column}
+                isDisabled={hasChanges}
                 onPress={() => duplicateMarket(savedMarket)}
               />
               <Button

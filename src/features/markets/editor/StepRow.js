@@ -1,16 +1,19 @@
 import { Badge, ContextMenu, ListRow, RateBadge } from '../../../components';
+import { Decimal } from '../../../domain/numbers';
 import { describeStep } from '../../../domain/pricing';
 import { useTextContext } from '../../../i18n';
 
-function describeFigures(resultStep, { format }) {
-  if (!resultStep || resultStep.skippedBecause) {
+/** `resultSteps` are consecutive: a schedule's stacked rates give several. */
+function describeFigures(resultSteps, { format }) {
+  const first = resultSteps[0];
+  const last = resultSteps[resultSteps.length - 1];
+  if (!first || first.skippedBecause) {
     return {};
   }
-  const { output, change, currency } = resultStep;
+  const change = new Decimal(last.output).minus(first.input).toFixed();
   return {
-    value: format.formatMoney(output, currency),
-    valueCaption:
-      change && format.formatMoney(change, currency, { isSigned: true }),
+    value: format.formatMoney(change, last.currency, { isSigned: true }),
+    valueCaption: format.formatMoney(last.output, last.currency),
   };
 }
 
@@ -26,19 +29,20 @@ export function StepRow({
   onPress,
 }) {
   const text = useTextContext();
-  const resultStep = result.steps?.find(({ stepId }) => stepId === step.id);
+  const resultSteps = (result.steps ?? []).filter(
+    ({ stepId }) => stepId === step.id,
+  );
   const isRateMissing = result.errors?.some(
     ({ field, params }) => field === 'rate' && params.rateId === step.rateId,
   );
-  const isSkipped = Boolean(resultStep?.skippedBecause);
 
   function getCaption() {
-    if (step.source === 'rate' && result.ok) {
-      return resultStep
-        ? describeStep(resultStep, text).formula
-        : text.t('marketEditor.notCharged');
+    const isPricedRate = step.source === 'rate' && result.ok;
+    if (!isPricedRate && !resultSteps[0]?.skippedBecause) {
+      return detail;
     }
-    return isSkipped ? describeStep(resultStep, text).formula : detail;
+    const formulas = resultSteps.map(item => describeStep(item, text).formula);
+    return formulas.join(' + ') || text.t('marketEditor.notCharged');
   }
 
   return (
@@ -51,12 +55,12 @@ export function StepRow({
           isRateMissing ? (
             <Badge tone="danger" label={text.t('marketEditor.rateNeeded')} />
           ) : (
-            <RateBadge badge={resultStep?.badge} />
+            <RateBadge badge={resultSteps.find(item => item.badge)?.badge} />
           )
         }
         trailing={handle}
         onPress={onPress}
-        {...describeFigures(resultStep, text)}
+        {...describeFigures(resultSteps, text)}
       />
     </ContextMenu>
   );

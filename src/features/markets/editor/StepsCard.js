@@ -106,7 +106,6 @@ export function StepsCard({
         )}
       />
       <ListRow
-        aria-label={t('marketEditor.ratesTitle')}
         icon="bank-outline"
         title={t('marketEditor.ratesTitle')}
         caption={t('marketEditor.ratesCaption')}

@@ -32,7 +32,7 @@ function TierNameInput({ label, name, onChange }) {
   return (
     <InputFrame label={label}>
       <Touchable
-        aria-label={label}
+        accessibilityHint={label}
         onPress={() => requirePro('namedTiers')}
         style={styles.lockedName}
       >

@@ -21,7 +21,7 @@ export function getEquivalentPercent({ kind, value }) {
 export function describeProfitStep(step, { t, format }) {
   const equivalentPercent = getEquivalentPercent(step);
   const definition = t(`marketEditor.kindCaptions.${step.kind}`);
-  if (equivalentPercent === null) {
+  if (equivalentPercent === null || Number(step.value) === 0) {
     return definition;
   }
   return `${definition} ${t(`marketEditor.equivalents.${step.kind}`, {

@@ -5,8 +5,15 @@ import {
   DecimalInput,
   InputRow,
 } from '../../../components';
-import { createTier, MAX_TIERS, PRICE_ENDINGS } from '../../../domain/pricing';
+import {
+  createTier,
+  getWholesaleMargin,
+  MAX_TIERS,
+  PRICE_ENDINGS,
+  updateStep,
+} from '../../../domain/pricing';
 import { useTextContext } from '../../../i18n';
+import { describeProfitStep } from './marginAndMarkup';
 import { TierRow } from './TierRow';
 
 function describeTierPrice(result, tierId, { t, format }) {
@@ -20,12 +27,29 @@ function describeTierPrice(result, tierId, { t, format }) {
   });
 }
 
-/** The GP tiers, the on-premise multiple and the price ending. */
-export function RetailCard({ editor, result }) {
+function WholesaleMarginInput({ editor, step }) {
+  const { t, format } = useTextContext();
+  const { market, setMarket, getError } = editor;
+  return (
+    <DecimalInput
+      label={t('markets.wholesaleMargin')}
+      value={step.value}
+      placeholder={format.formatNumber('0')}
+      suffix="%"
+      hint={describeProfitStep(step, { t, format })}
+      error={getError(`steps.${market.steps.indexOf(step)}.value`)}
+      onChange={value => setMarket(updateStep(market, step.id, { value }))}
+    />
+  );
+}
+
+/** The wholesale margin, the GP tiers, the on-premise multiple and the price ending. */
+export function MarginsCard({ editor, result }) {
   const text = useTextContext();
   const { t } = text;
   const { market, updateMarket, getError } = editor;
   const { gpTiers } = market;
+  const wholesaleMargin = getWholesaleMargin(market);
   const endingOptions = [null, ...PRICE_ENDINGS].map(value => ({
     value,
     label: t(`pricing.priceEndings.${value ?? 'none'}`),
@@ -47,12 +71,11 @@ export function RetailCard({ editor, result }) {
   return (
     <Card
       icon="storefront-outline"
-      title={t('marketEditor.retailTitle')}
+      title={t('marketEditor.marginsTitle')}
       accessory={
         gpTiers.length < MAX_TIERS && (
           <Button
-            label={t('common.add')}
-            aria-label={t('marketEditor.addTier')}
+            label={t('marketEditor.addTier')}
             icon="plus"
             variant="secondary"
             isCompact
@@ -61,6 +84,9 @@ export function RetailCard({ editor, result }) {
         )
       }
     >
+      {wholesaleMargin && (
+        <WholesaleMarginInput editor={editor} step={wholesaleMargin} />
+      )}
       {gpTiers.map((tier, index) => (
         <TierRow
           key={tier.id}
