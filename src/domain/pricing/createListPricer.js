@@ -1,12 +1,10 @@
-import {
-  fixedPointArithmetic,
-  formatFixedPoint,
-} from './arithmetic/fixedPointArithmetic';
+import { fixedPointArithmetic } from './arithmetic/fixedPointArithmetic';
+import { createPriceReader } from './arithmetic/lines';
 import { setCategory } from './builds/createBuild';
 import { checkPrice, validateBuild } from './builds/validateBuild';
 import { createError } from './checkNumber';
-import { compileCells } from './model/compileCells';
-import { prepareModel } from './model/createModel';
+import { compileCells, listGuardOutputs } from './model/compileCells';
+import { prepareModel } from './model/prepareModel';
 import { listResultBadges } from './result/badges';
 
 /** Returns the build for one row of a list. Fields that the row lacks come from `template`. */
@@ -40,10 +38,16 @@ function compileProfile(input) {
     model.bottlePrice,
     model.list.price,
   ].concat(model.tiers.map(tier => tier.price));
-  const evaluate = compileCells(
-    priceCells.concat(guards.map(guard => guard.cell)),
-    model.cellList.findCell('price'),
-  );
+  // A price cell only rounds its subtotal, which the reader does in one step.
+  const priceOutputs = priceCells.map(cell => ({
+    cell: cell.terms.subtotal,
+    createReader: createPriceReader,
+  }));
+  const evaluate = compileCells({
+    outputs: priceOutputs.concat(listGuardOutputs(model)),
+    variableCell: model.cellList.findCell('price'),
+    build: input.build,
+  });
   const badge = listResultBadges(model.plan, input)[0] ?? null;
   const controlState = model.plan.control?.hasFormula
     ? input.market.state
@@ -51,25 +55,18 @@ function compileProfile(input) {
   const isRetail = input.build.outlet === 'retail';
 
   return price => {
-    const values = evaluate(fixedPointArithmetic.parse(price));
-    const failedGuard = guards.find(
-      (guard, index) => values[priceCells.length + index] < 0,
-    );
-    if (failedGuard) {
-      return {
-        ok: false,
-        errors: [createError(failedGuard.field, 'negativeSubtotal')],
-      };
+    const results = evaluate(fixedPointArithmetic.parse(price));
+    const failedIndex = results.indexOf(true);
+    if (failedIndex !== -1) {
+      const { field } = guards[failedIndex - priceCells.length];
+      return { ok: false, errors: [createError(field, 'negativeSubtotal')] };
     }
-    const prices = priceCells.map((cell, index) =>
-      formatFixedPoint(values[index]),
-    );
-    const listPrice = prices[2];
-    const tierPrices = prices.slice(3);
+    const listPrice = results[2];
+    const tierPrices = results.slice(3, priceCells.length);
     return {
       ok: true,
-      casePrice: prices[0],
-      bottlePrice: prices[1],
+      casePrice: results[0],
+      bottlePrice: results[1],
       shelfPrice: tierPrices[0],
       listPrice,
       outletPrice: isRetail ? tierPrices[0] : listPrice,

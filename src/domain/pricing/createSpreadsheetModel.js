@@ -54,7 +54,7 @@ export function createSpreadsheetModel(input, text) {
   if (errors) {
     return { ok: false, errors };
   }
-  const getText = createTextGetter(getValue);
+  const getText = createTextGetter(getValue, input.build);
   const { cells } = model.cellList;
   const tierPrices = model.tiers.map(tier => tier.price.id);
   const officialRateCells = cells.filter(

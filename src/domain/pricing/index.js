@@ -72,6 +72,7 @@ export { resetRateOverride, setRateOverride } from './markets/rateOverrides';
 export { setJurisdiction } from './markets/setJurisdiction';
 export { validateMarket, validateRateAmount } from './markets/validateMarket';
 export { getFxSensitivity, getUpcomingChanges } from './outlook';
+export { getOverrideScope } from './plan/overrideScope';
 export { needsControlFormula } from './plan/planStateControl';
 export { priceBuild } from './priceBuild';
 export { findDeal } from './result/priceDeals';

@@ -13,6 +13,7 @@ import {
 } from './markets/marketSchedules';
 import { validateMarket } from './markets/validateMarket';
 import { createEvaluator } from './model/cells';
+import { getStepChange } from './model/createChain';
 import { createModel } from './model/createModel';
 import { createPlan, getSkipReason } from './plan/createPlan';
 import { isControlSchedule, planStateControl } from './plan/planStateControl';
@@ -73,7 +74,7 @@ function createCostableBuild({ build, market }, rates) {
 function sumCaseCost(schedule, input) {
   const { build } = input;
   const model = createModel(input, createPlan(input));
-  const getValue = createEvaluator(decimalArithmetic);
+  const getValue = createEvaluator(decimalArithmetic, build);
   const price = getValue(
     (build.outlet === 'retail' ? model.tiers[0] : model.list).price,
   );
@@ -91,9 +92,9 @@ function sumCaseCost(schedule, input) {
         rates?.length === 1 && rates[0].scheduleId === schedule.id,
     )
     .map(step =>
-      getValue(step.output)
-        .minus(getValue(step.input))
-        .times(step.scope === 'bottle' ? build.units : 1),
+      getStepChange(step, getValue).times(
+        step.scope === 'bottle' ? build.units : 1,
+      ),
     );
   return costs.length === 0
     ? null

@@ -2,7 +2,7 @@ import { roundToCents } from '../numbers';
 import { decimalArithmetic } from './arithmetic/decimalArithmetic';
 import { createError } from './checkNumber';
 import { createEvaluator } from './model/cells';
-import { prepareModel } from './model/createModel';
+import { prepareModel } from './model/prepareModel';
 import { listResultBadges } from './result/badges';
 import { createBreakdown } from './result/createBreakdown';
 import { describeSale, listTiers } from './result/describeSale';
@@ -18,7 +18,7 @@ export function evaluateBuild(input) {
   if (errors) {
     return { errors };
   }
-  const getValue = createEvaluator(decimalArithmetic);
+  const getValue = createEvaluator(decimalArithmetic, input.build);
   const failedGuard = model.wholesale.guards.find(guard =>
     getValue(guard.cell).isNegative(),
   );

@@ -1,4 +1,5 @@
 export { assembleRateSet } from './assembleRateSet';
+export { getBandKey, truncateAbv } from './bands';
 export { bundledRateSet } from './bundledRateSet';
 export {
   isDomesticOrigin,

@@ -15,12 +15,12 @@ function parse(text) {
   return BigInt(text.slice(0, pointIndex) + fraction);
 }
 
-const ZERO = parse('0');
-const ONE = parse('1');
-const CENT = parse('0.01');
+export const ZERO = parse('0');
+export const ONE = parse('1');
+export const CENT = parse('0.01');
 // Adding half of the tenth decimal place equals rounding to 10 places first.
 const TOLERANCE = parse('0.00000000005');
-const CENT_ROUNDING_OFFSET = parse('0.005') + TOLERANCE;
+export const CENT_ROUNDING_OFFSET = parse('0.005') + TOLERANCE;
 
 /** Returns the greatest multiple of `interval` that does not exceed `value`. */
 export function floorToMultiple(value, interval) {
@@ -49,12 +49,18 @@ export const fixedPointArithmetic = {
     left < right ? whenLess : otherwise,
 };
 
+/** Formats a non-negative count of units of the last decimal place. */
+export function formatScaledInteger(count, decimalPlaces) {
+  const digits = count.toString().padStart(decimalPlaces + 1, '0');
+  return digits.slice(0, -decimalPlaces) + '.' + digits.slice(-decimalPlaces);
+}
+
 const UNITS_BY_DECIMAL_PLACES = { 2: CENT, 4: parse('0.0001') };
 
 /** Truncates a non-negative value to a decimal string with 2 or 4 places. */
 export function formatFixedPoint(value, decimalPlaces = 2) {
-  const digits = (value / UNITS_BY_DECIMAL_PLACES[decimalPlaces])
-    .toString()
-    .padStart(decimalPlaces + 1, '0');
-  return `${digits.slice(0, -decimalPlaces)}.${digits.slice(-decimalPlaces)}`;
+  return formatScaledInteger(
+    value / UNITS_BY_DECIMAL_PLACES[decimalPlaces],
+    decimalPlaces,
+  );
 }

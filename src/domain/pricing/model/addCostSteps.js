@@ -6,6 +6,11 @@ const FOB_OPERATIONS = {
   EXW: { case: OPERATIONS.exwPerCase, bottle: OPERATIONS.exwPerBottle },
 };
 
+export const listDiscounts = build =>
+  build.discounts.filter(discount => discount !== null);
+
+export const hasFxBuffer = build => Number(build.fxBufferPercent) > 0;
+
 const describeCostStep = (id, currency) => ({
   id,
   label: createLabel(id),
@@ -16,7 +21,7 @@ const describeCostStep = (id, currency) => ({
 function addFobStep(chain, build, quantities) {
   const currency = build.buyCurrency;
   const terms = {
-    price: addBuildInput(chain.cellList, build, 'price', {
+    price: addBuildInput(chain.cellList, 'price', {
       valueType: 'rate',
       currency,
       isPerProduct: true,
@@ -24,7 +29,7 @@ function addFobStep(chain, build, quantities) {
     units: quantities.units,
   };
   if (build.basis === 'EXW') {
-    terms.freight = addBuildInput(chain.cellList, build, 'freightToPort', {
+    terms.freight = addBuildInput(chain.cellList, 'freightToPort', {
       currency,
     });
   }
@@ -36,16 +41,14 @@ function addFobStep(chain, build, quantities) {
 }
 
 function addDiscountStep(chain, build) {
-  const discounts = build.discounts
-    .filter(discount => discount !== null)
-    .map((text, index) =>
-      chain.cellList.addCell({
-        id: `discount.${index}`,
-        label: { ...createLabel('discount'), number: index + 1 },
-        text,
-        valueType: 'percent',
-      }),
-    );
+  const discounts = listDiscounts(build).map((discount, index) =>
+    chain.cellList.addCell({
+      id: `discount.${index}`,
+      label: { ...createLabel('discount'), number: index + 1 },
+      readText: pricedBuild => listDiscounts(pricedBuild)[index],
+      valueType: 'percent',
+    }),
+  );
   if (discounts.length > 0) {
     chain.addStep(
       describeCostStep('discounts', build.buyCurrency),
@@ -70,14 +73,14 @@ export function addCostSteps(chain, { build, market, quantities }) {
     },
     OPERATIONS.multiply,
     {
-      factor: addBuildInput(chain.cellList, build, 'fxRate', {
+      factor: addBuildInput(chain.cellList, 'fxRate', {
         valueType: 'number',
       }),
     },
   );
-  if (Number(build.fxBufferPercent) > 0) {
+  if (hasFxBuffer(build)) {
     chain.addStep(describeCostStep('fxBuffer'), OPERATIONS.markup, {
-      rate: addBuildInput(chain.cellList, build, 'fxBufferPercent', {
+      rate: addBuildInput(chain.cellList, 'fxBufferPercent', {
         valueType: 'percent',
       }),
     });

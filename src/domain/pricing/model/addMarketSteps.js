@@ -155,12 +155,12 @@ function addRateStep(context, planned, rate) {
   }
 }
 
-function addBuildStep({ chain, build, guards }, planned) {
+function addBuildStep({ chain, guards }, planned) {
   const isCredit = planned.step.kind === 'depletion';
   const field = isCredit ? 'depletionPerCase' : 'freightPerCase';
   const subtotal = chain.addAmount(
     describePlannedStep(planned),
-    addBuildInput(chain.cellList, build, field),
+    addBuildInput(chain.cellList, field),
     isCredit,
   );
   if (isCredit) {
@@ -232,12 +232,12 @@ function findDealIndex(plannedSteps) {
   return taxIndex === -1 ? plannedSteps.length : taxIndex;
 }
 
-function addDealStep({ chain, guards }, deal) {
+function addDealStep({ chain, guards }) {
   const label = createLabel('deal');
   const amount = chain.cellList.addCell({
     id: 'dealDiscount',
     label,
-    text: deal.discountPerCase,
+    readText: build => build.deals[0].discountPerCase,
   });
   const subtotal = chain.addAmount(
     { id: 'deal', label, group: 'distributor' },
@@ -251,15 +251,10 @@ function addDealStep({ chain, guards }, deal) {
  * Adds the market's steps to the chain. Returns the cells of the last margin,
  * and the `guards`: the subtotals that a credit could take below zero.
  */
-export function addMarketSteps(
-  chain,
-  plan,
-  { build, quantities, netFob, deal },
-) {
+export function addMarketSteps(chain, plan, { quantities, netFob, hasDeal }) {
   const context = {
     chain,
     plan,
-    build,
     quantities,
     netFob,
     customsValue: null,
@@ -268,10 +263,10 @@ export function addMarketSteps(
   };
   const addSteps = plannedSteps =>
     plannedSteps.forEach(planned => addPlannedStep(context, planned));
-  if (deal) {
+  if (hasDeal) {
     const dealIndex = findDealIndex(plan.steps);
     addSteps(plan.steps.slice(0, dealIndex));
-    addDealStep(context, deal);
+    addDealStep(context);
     addSteps(plan.steps.slice(dealIndex));
   } else {
     addSteps(plan.steps);

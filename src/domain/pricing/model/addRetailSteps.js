@@ -41,7 +41,7 @@ export function createRetailStage(chain, { retail }, { market, quantities }) {
   };
 }
 
-/** Takes a price before tax to the cells `{ unrounded, beforeMinimum, price }`. */
+/** Takes a price before tax to the cells `{ unrounded, beforeMinimum, minimum, price }`. */
 function addConsumerSteps(chain, stage, priceLabel) {
   [stage.retailerFee, stage.salesTax].forEach(
     step => step && chain.addStep(step.description, step.operation, step.terms),
@@ -65,7 +65,7 @@ function addConsumerSteps(chain, stage, priceLabel) {
     operation: OPERATIONS.round,
     terms: { subtotal: chain.subtotal },
   });
-  return { unrounded, beforeMinimum, price };
+  return { unrounded, beforeMinimum, minimum: stage.minimum?.cell, price };
 }
 
 export function addTierSteps(bottleChain, tier, stage, { isListed }) {

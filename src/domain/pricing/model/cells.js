@@ -1,7 +1,8 @@
 /*
  * A pricing model is a graph of cells, like a spreadsheet. An input cell holds
- * decimal `text`. A formula cell holds an `operation` and its `terms`, each of
- * which is a cell or an array of cells. `label` is `{ key, ...params }`.
+ * decimal `text`, or `readText(build)` if it belongs to the build. A formula
+ * cell holds an `operation` and its `terms`, each of which is a cell or an
+ * array of cells. `label` is `{ key, ...params }`.
  */
 
 /** Creates the list that collects a model's cells in dependency order. */
@@ -36,12 +37,13 @@ export function mapTerms(terms, getValue) {
   return values;
 }
 
+export const getInputText = (cell, build) => cell.text ?? cell.readText(build);
+
 /** Returns a function that evaluates a cell in `math`, once. `values` presets cells by index. */
-export function createEvaluator(math, values = []) {
+export function createEvaluator(math, build, values = []) {
   return function getValue(cell) {
-    values[cell.index] ??= cell.operation
+    return (values[cell.index] ??= cell.operation
       ? cell.operation.calculate(math, mapTerms(cell.terms, getValue))
-      : math.parse(cell.text);
-    return values[cell.index];
+      : math.parse(getInputText(cell, build)));
   };
 }

@@ -1,30 +1,58 @@
 import {
   createLinearArithmetic,
-  createReader,
   VARIABLE,
 } from '../arithmetic/linearArithmetic';
+import { createIsNegativeReader } from '../arithmetic/lines';
 import { createEvaluator } from './cells';
 
-/**
- * Reduces `outputCells` to a function of one input cell. The function takes a
- * fixed-point value and returns the outputs' fixed-point values. A linear chain
- * costs one multiplication and one addition.
- */
-export function compileCells(outputCells, variableCell) {
-  const instructions = [];
+function compile({ outputs, variableCell, build }, { assumesLargeVariable }) {
+  const program = {
+    instructions: [],
+    assumesLargeVariable,
+    validFrom: BigInt(0),
+  };
   const presetValues = [];
   presetValues[variableCell.index] = VARIABLE;
   const getValue = createEvaluator(
-    createLinearArithmetic(instructions),
+    createLinearArithmetic(program),
+    build,
     presetValues,
   );
-  const readers = outputCells.map(cell => createReader(getValue(cell)));
+  program.readers = outputs.map(output =>
+    output.createReader(getValue(output.cell)),
+  );
+  return program;
+}
 
+function runProgram({ instructions, readers }, variable) {
+  const registers = [variable];
+  for (let index = 0; index < instructions.length; index += 1) {
+    registers.push(instructions[index](registers));
+  }
+  return readers.map(read => read(registers));
+}
+
+/**
+ * Reduces a model to a function of `variableCell`'s non-negative fixed-point
+ * value, which returns one result for each `{ cell, createReader }` in
+ * `outputs`. A linear chain costs one multiplication and one addition.
+ */
+export function compileCells(source) {
+  const usualProgram = compile(source, { assumesLargeVariable: true });
+  let generalProgram = null;
   return variable => {
-    const registers = [variable];
-    for (let index = 0; index < instructions.length; index += 1) {
-      registers.push(instructions[index](registers));
+    if (variable >= usualProgram.validFrom) {
+      return runProgram(usualProgram, variable);
     }
-    return readers.map(read => read(registers));
+    generalProgram ??= compile(source, { assumesLargeVariable: false });
+    return runProgram(generalProgram, variable);
   };
+}
+
+/** Returns an output for each of the model's guards, which is true when that subtotal is negative. */
+export function listGuardOutputs(model) {
+  return model.wholesale.guards.map(({ cell }) => ({
+    cell,
+    createReader: createIsNegativeReader,
+  }));
 }

@@ -78,3 +78,10 @@ export function createChain(
 
   return chain;
 }
+
+/** Returns the Decimal that a step adds to its input. */
+export function getStepChange({ input, output, explanation }, getValue) {
+  return explanation && output.operation === OPERATIONS.add
+    ? getValue(explanation)
+    : getValue(output).minus(getValue(input));
+}

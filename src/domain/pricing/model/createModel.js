@@ -1,7 +1,5 @@
 import { listScheduleRates, listSchedules } from '../../rates';
-import { validateBuild } from '../builds/validateBuild';
 import { addControlSteps } from '../controlStates/addControlSteps';
-import { validateMarket } from '../markets/validateMarket';
 import { createPlan } from '../plan/createPlan';
 import { addCostSteps } from './addCostSteps';
 import { addMarketSteps } from './addMarketSteps';
@@ -77,16 +75,16 @@ function dependsOnOutlet({ build, market, rateSet }) {
 }
 
 /**
- * Creates the cells that price a build, with `deal` taken off if it is given.
+ * Creates the cells that price a build, less its first deal if `hasDeal`.
  * `plan.errors` is ignored: a step with no rate charges nothing.
  */
-export function createModel(input, plan, deal = null) {
+export function createModel(input, plan, { hasDeal = false } = {}) {
   const { build, market } = input;
   const cellList = createCellList(market.currency);
   const quantities = createQuantities(cellList, build);
   const chain = createChain(cellList, { steps: [] });
   const netFob = addCostSteps(chain, { build, market, quantities });
-  const context = { build, market, quantities, netFob, deal };
+  const context = { build, market, quantities, netFob, hasDeal };
   const isRetail = build.outlet === 'retail';
 
   const otherChain =
@@ -129,21 +127,4 @@ export function createModel(input, plan, deal = null) {
     tiers,
     list,
   };
-}
-
-/** Validates the input and selects its rates. Returns `{ model }` or `{ errors }`. */
-export function prepareModel(input) {
-  const fieldErrors = validateBuild(input.build, input.market).concat(
-    validateMarket(input.market).map(error => ({
-      ...error,
-      field: `market.${error.field}`,
-    })),
-  );
-  if (fieldErrors.length > 0) {
-    return { errors: fieldErrors };
-  }
-  const plan = createPlan(input);
-  return plan.errors.length > 0
-    ? { errors: plan.errors }
-    : { model: createModel(input, plan) };
 }

@@ -12,14 +12,13 @@ export const getValueType = unit => (unit === 'percent' ? 'percent' : 'rate');
 /** Adds the input cell of a build field. An empty field is zero. */
 export function addBuildInput(
   cellList,
-  build,
   field,
   { valueType, currency, isPerProduct = false } = {},
 ) {
   return cellList.addCell({
     id: field,
     label: createLabel(field),
-    text: String(build[field] ?? 0),
+    readText: build => String(build[field] ?? 0),
     valueType,
     currency,
     isPerProduct,
@@ -41,7 +40,7 @@ export function addRateInput(chain, schedule, rate) {
 /** Returns functions that add the cells of the pack's quantities on first use. */
 export function createQuantities(cellList, build) {
   const addProductInput = (field, valueType) =>
-    addBuildInput(cellList, build, field, { valueType, isPerProduct: true });
+    addBuildInput(cellList, field, { valueType, isPerProduct: true });
   const units = addProductInput('units', 'number');
   const sizeMl = addProductInput('sizeMl', 'number');
   const abv = addProductInput('abv', 'percent');

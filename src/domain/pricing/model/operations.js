@@ -34,7 +34,8 @@ export const OPERATIONS = defineOperations({
   margin: (math, { subtotal, rate }) => grossUpByPercent(math, subtotal, rate),
   perUnit: (math, { subtotal, units }) => math.divide(subtotal, units),
   round: (math, { subtotal }) => math.roundToCents(subtotal),
-  atLeast: (math, { subtotal, minimum }) => math.max(subtotal, minimum),
+  atLeast: (math, { subtotal, minimum }) =>
+    math.max(math.roundToCents(subtotal), minimum),
 
   quantityCharge: (math, { quantity, rate }) => math.multiply(quantity, rate),
   percentCharge: (math, { base, rate }) => takePercent(math, base, rate),

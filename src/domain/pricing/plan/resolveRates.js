@@ -1,5 +1,10 @@
-import { Decimal, isDecimalText } from '../../numbers';
-import { listScheduleRates, RATE_UNITS, selectRates } from '../../rates';
+import { isDecimalText } from '../../numbers';
+import {
+  listScheduleRates,
+  RATE_UNITS,
+  selectRates,
+  truncateAbv,
+} from '../../rates';
 import { createError } from '../checkNumber';
 import { DEFAULT_ABV } from '../constants';
 import { STEP_SCHEDULE_RULES } from '../stepScheduleRules';
@@ -9,9 +14,7 @@ function getBandAbv(schedule, build) {
   const abv = isDecimalText(build.abv)
     ? build.abv
     : DEFAULT_ABV[build.category];
-  return schedule.truncatesAbv
-    ? new Decimal(abv).toDecimalPlaces(1, Decimal.ROUND_DOWN).toNumber()
-    : Number(abv);
+  return schedule.truncatesAbv ? truncateAbv(abv) : Number(abv);
 }
 
 /** Returns the result of `selectRates` for a build, which may be incomplete. */

@@ -1,4 +1,5 @@
 import { decimalArithmetic as math } from '../arithmetic/decimalArithmetic';
+import { getStepChange } from '../model/createChain';
 import { splitPrice } from './describeSale';
 
 const CASE_GROUPS = ['product', 'freight', 'tax', 'distributor'];
@@ -7,13 +8,12 @@ const ZERO = math.constant('0');
 /** Sums the market steps of each group, per case. The product starts at the cost that enters them. */
 function sumCaseGroups(model, getValue) {
   const totals = { product: ZERO, freight: ZERO, tax: ZERO, distributor: ZERO };
-  model.steps.forEach(({ description: { group, stepId }, input, output }) => {
+  model.steps.forEach(step => {
+    const { group, stepId } = step.description;
     if (stepId) {
-      totals[group] = totals[group].plus(
-        getValue(output).minus(getValue(input)),
-      );
+      totals[group] = totals[group].plus(getStepChange(step, getValue));
     } else if (group === 'product') {
-      totals.product = getValue(output);
+      totals.product = getValue(step.output);
     }
   });
   return totals;

@@ -1,4 +1,3 @@
-import { roundToCents } from '../../numbers';
 import { decimalArithmetic as math } from '../arithmetic/decimalArithmetic';
 import {
   decreaseByPercent,
@@ -24,7 +23,19 @@ export function splitPrice(price, { salesTax, retailerFee }, getValue) {
 
 /** Returns `part` as a percentage of `total` with two decimals, or null when `total` is zero. */
 export function formatShare(part, total) {
-  return total.isZero() ? null : roundToCents(part.times(100).dividedBy(total));
+  if (total.isZero()) {
+    return null;
+  }
+  // A share is only displayed, so it is spared the slow decimal division.
+  const basisPoints = Math.round((10_000 * part.toNumber()) / total.toNumber());
+  return (basisPoints / 100).toFixed(2);
+}
+
+function isRaisedToMinimum({ minimum, beforeMinimum }, getValue) {
+  return (
+    minimum !== undefined &&
+    getValue(minimum).greaterThan(math.roundToCents(getValue(beforeMinimum)))
+  );
 }
 
 /** Returns the price of one tier or of the list, with the seller's profit after rounding. */
@@ -34,11 +45,9 @@ export function describeSale(cells, seller, getValue) {
   const profit = revenue.minus(getValue(seller.bottleCost));
   return {
     price: price.toFixed(2),
-    profit: roundToCents(profit),
+    profit: math.roundToCents(profit).toFixed(2),
     actualGpPercent: formatShare(profit, revenue),
-    isMinimumPrice:
-      cells.isMinimumPrice ??
-      price.greaterThan(math.roundToCents(getValue(cells.beforeMinimum))),
+    isMinimumPrice: cells.isMinimumPrice ?? isRaisedToMinimum(cells, getValue),
   };
 }
 

@@ -1,11 +1,10 @@
-import { mapTerms } from '../model/cells';
+import { getInputText, mapTerms } from '../model/cells';
+import { getStepChange } from '../model/createChain';
 import { OPERATIONS } from '../model/operations';
 import { isNonZero, listRateBadges, toAppliedRate } from './badges';
 
-export const formatAmount = value => value.toDecimalPlaces(10).toFixed();
-
 /** Returns `{ formulaKey, terms }`, from which the text of a cell's formula is made. */
-export function explainCell(cell, getText) {
+function explainCell(cell, getText) {
   const describeTerm = term => ({
     value: getText(term),
     valueType: term.valueType,
@@ -24,12 +23,15 @@ export function explainCell(cell, getText) {
 }
 
 /** Returns a function that formats a cell's value, once. */
-export function createTextGetter(getValue) {
+export function createTextGetter(getValue, build) {
   const texts = [];
   return cell =>
-    (texts[cell.index] ??= cell.text ?? formatAmount(getValue(cell)));
+    (texts[cell.index] ??= cell.operation
+      ? getValue(cell).toString()
+      : getInputText(cell, build));
 }
 
+/** A step that changes the currency or the unit adds no amount. */
 function hasChange({ input, output }) {
   return (
     input !== null &&
@@ -39,7 +41,7 @@ function hasChange({ input, output }) {
 }
 
 export function listSteps(model, getValue, { build, date }) {
-  const getText = createTextGetter(getValue);
+  const getText = createTextGetter(getValue, build);
   return model.steps.map(step => {
     const { description, input, output, explanation } = step;
     const rates = description.rates ?? [];
@@ -65,9 +67,7 @@ export function listSteps(model, getValue, { build, date }) {
       inputCurrency: input?.currency ?? null,
       input: input && getText(input),
       output: getText(output),
-      change: hasChange(step)
-        ? formatAmount(getValue(output).minus(getValue(input)))
-        : null,
+      change: hasChange(step) ? getStepChange(step, getValue).toString() : null,
       skippedBecause,
       rates: rates.map(rate => toAppliedRate(rate, date)),
       badge: listRateBadges(rates.filter(isNonZero), date)[0] ?? null,

@@ -9,6 +9,18 @@ import { createEvaluator } from '../model/cells';
 import { createModel } from '../model/createModel';
 import { formatShare } from './describeSale';
 
+const dealModelsByModel = new WeakMap();
+
+function getDealModel(model, input) {
+  if (!dealModelsByModel.has(model)) {
+    dealModelsByModel.set(
+      model,
+      createModel(input, model.plan, { hasDeal: true }),
+    );
+  }
+  return dealModelsByModel.get(model);
+}
+
 function describeMarginLeft({ lastMargin }, getValue, deal) {
   if (!lastMargin) {
     return { marginPerCase: null, marginPercent: null, isBelowCost: false };
@@ -27,8 +39,11 @@ function priceDeal(deal, index, { input, model, getValue }) {
   if (errors.length > 0) {
     return { ok: false, errors };
   }
-  const dealModel = createModel(input, model.plan, deal);
-  const getDealValue = createEvaluator(fixedPointArithmetic);
+  const dealModel = getDealModel(model, input);
+  const getDealValue = createEvaluator(fixedPointArithmetic, {
+    ...input.build,
+    deals: [deal],
+  });
   if (dealModel.wholesale.guards.some(guard => getDealValue(guard.cell) < 0)) {
     return {
       ok: false,

@@ -2,11 +2,12 @@ import {
   fixedPointArithmetic as math,
   formatFixedPoint,
 } from '../arithmetic/fixedPointArithmetic';
+import { createValueReader } from '../arithmetic/lines';
 import { checkNumber, createError } from '../checkNumber';
 import { LIMITS } from '../constants';
 import { createEvaluator } from '../model/cells';
-import { compileCells } from '../model/compileCells';
-import { prepareModel } from '../model/createModel';
+import { compileCells, listGuardOutputs } from '../model/compileCells';
+import { prepareModel } from '../model/prepareModel';
 import { solveByAlgebra, solveByBisection } from './searchTarget';
 import { TARGET_VARIABLES } from './targetVariables';
 
@@ -17,13 +18,13 @@ function findSaleCells(model, { build, tierId }) {
   return model.tiers.find(cells => cells.tier?.id === tierId) ?? model.tiers[0];
 }
 
-function createProblem(model, sale, variable, cell) {
-  const guardCells = model.wholesale.guards.map(guard => guard.cell);
-  const evaluate = compileCells(
-    [sale.price, sale.unrounded ?? sale.price].concat(guardCells),
-    cell,
-  );
-  const { cheapest, dearest } = variable.getRange(model);
+function createProblem(model, sale, { variable, cell, build }) {
+  const outputs = [
+    { cell: sale.price, createReader: createValueReader },
+    { cell: sale.unrounded ?? sale.price, createReader: createValueReader },
+  ].concat(listGuardOutputs(model));
+  const evaluate = compileCells({ outputs, variableCell: cell, build });
+  const { cheapest, dearest } = variable.getRange(model, build);
   return {
     cheapest,
     dearest,
@@ -31,24 +32,24 @@ function createProblem(model, sale, variable, cell) {
     toValue: variable.toValue,
     getUnroundedPrice: value => evaluate(value)[1],
     getPrice(value) {
-      const values = evaluate(value);
-      return values.slice(2).some(subtotal => subtotal < 0) ? null : values[0];
+      const results = evaluate(value);
+      return results.includes(true) ? null : results[0];
     },
   };
 }
 
-function isLegalMinimum(model, price) {
+function isLegalMinimum(model, build, price) {
   const { minimum } = model.wholesale.stage;
   const floorPrice = model.plan.control?.constants.floorPrice;
   const legalMinimum = minimum
-    ? createEvaluator(math)(minimum.cell)
+    ? createEvaluator(math, build)(minimum.cell)
     : floorPrice && math.parse(floorPrice.rate.amount);
   return price === legalMinimum;
 }
 
-function describeFailure(model, { lowestPrice, highestPrice }) {
+function describeFailure(model, build, { lowestPrice, highestPrice }) {
   if (lowestPrice !== undefined) {
-    const reason = isLegalMinimum(model, lowestPrice)
+    const reason = isLegalMinimum(model, build, lowestPrice)
       ? 'belowMinimumPrice'
       : 'belowFixedCosts';
     return { ok: false, reason, lowestPrice: formatFixedPoint(lowestPrice) };
@@ -73,10 +74,8 @@ const formatValue = value => formatFixedPoint(value, 4).replace(/0{1,2}$/, '');
 export function createSolver(input) {
   const { solveFor } = input;
   const variable = TARGET_VARIABLES[solveFor];
-  const { model, errors } = prepareModel({
-    ...input,
-    build: { ...input.build, ...variable.placeholderFields },
-  });
+  const build = { ...input.build, ...variable.placeholderFields };
+  const { model, errors } = prepareModel({ ...input, build });
   if (errors) {
     return () => ({ ok: false, solveFor, reason: 'invalidBuild', errors });
   }
@@ -84,12 +83,11 @@ export function createSolver(input) {
   if (!cell) {
     return () => ({ ok: false, solveFor, reason: 'noMarginStep' });
   }
-  const problem = createProblem(
-    model,
-    findSaleCells(model, input),
+  const problem = createProblem(model, findSaleCells(model, input), {
     variable,
     cell,
-  );
+    build,
+  });
   const hasStateRounding = model.plan.control?.hasFormula;
 
   return targetText => {
@@ -102,7 +100,7 @@ export function createSolver(input) {
         ? solveByBisection(problem, targetPrice)
         : { value, price: targetPrice };
     if (solution.value === undefined) {
-      return { solveFor, ...describeFailure(model, solution) };
+      return { solveFor, ...describeFailure(model, build, solution) };
     }
     return {
       ok: true,

@@ -44,8 +44,8 @@ export const TARGET_VARIABLES = {
     placeholderFields: { depletionPerCase: '0' },
     findCell: model => model.cellList.findCell('depletionPerCase'),
     // A supplier cannot give back more than the net FOB.
-    getRange: model => ({
-      cheapest: createEvaluator(math)(model.netFob),
+    getRange: (model, build) => ({
+      cheapest: createEvaluator(math, build)(model.netFob),
       dearest: ZERO,
     }),
     probes: [ZERO, ONE],
