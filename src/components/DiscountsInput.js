@@ -86,6 +86,6 @@ const styles = StyleSheet.create({
   },
   labelAbove: { width: '100%', marginBottom: -2 },
   labelBeside: { alignSelf: 'center' },
-  input: { width: 108 },
+  input: { width: 102 },
   largeInput: { width: 160 },
 });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Icon, Touchable } from '../../components';
-import { createStylesHook, spacing } from '../../theme';
+import { createStylesHook, useLayout } from '../../theme';
 import { useSaveBuild } from '../history/useSaveBuild';
 import { usePro } from '../pro';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
@@ -12,6 +12,7 @@ const LABEL_MAX_FONT_SCALE = 1.2;
 export function FooterActions() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isWide } = useLayout();
   const navigation = useNavigation();
   const { requirePro } = usePro();
   const saveBuild = useSaveBuild();
@@ -43,10 +44,9 @@ export function FooterActions() {
         >
           <Icon name={icon} size={16} color="footerAccent" />
           <AppText
-            variant="small"
+            variant={isWide ? 'action' : 'small'}
             color="onFooter"
             maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
-            style={styles.label}
           >
             {t(`build.actions.${name}`)}
           </AppText>
@@ -70,7 +70,6 @@ const useStyles = createStylesHook(colors => ({
     alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'center',
-    columnGap: spacing.xs,
+    columnGap: 3,
   },
-  label: { fontSize: 12 },
 }));

@@ -28,11 +28,7 @@ function PriceFigure({
     <ContextMenu
       actions={[{ title: copyTitle, onPress: copyFigure }, ...menuActions]}
     >
-      <Touchable
-        aria-label={`${copyTitle}, ${price}`}
-        onPress={copyFigure}
-        style={[styles.figure, isMain && styles.mainFigure]}
-      >
+      <View style={isMain && styles.mainFigure}>
         <AppText
           variant="label"
           color={isMain ? 'footerAccent' : 'onFooterSecondary'}
@@ -41,15 +37,21 @@ function PriceFigure({
         >
           {label}
         </AppText>
-        <AppText
-          variant="display"
-          color="onFooter"
-          maxFontSizeMultiplier={FIGURE_MAX_FONT_SCALE}
-          style={isMain ? sizeStyles.main : sizeStyles.secondary}
+        <Touchable
+          aria-label={`${copyTitle}, ${price}`}
+          onPress={copyFigure}
+          style={isMain ? styles.mainTarget : styles.target}
         >
-          {price}
-        </AppText>
-      </Touchable>
+          <AppText
+            variant="display"
+            color="onFooter"
+            maxFontSizeMultiplier={FIGURE_MAX_FONT_SCALE}
+            style={isMain ? sizeStyles.main : sizeStyles.secondary}
+          >
+            {price}
+          </AppText>
+        </Touchable>
+      </View>
     </ContextMenu>
   );
 }
@@ -118,7 +120,9 @@ const styles = StyleSheet.create({
   },
   tradePrices: { flexDirection: 'row', flexGrow: 1, columnGap: spacing.xl },
   outletPrice: { flexGrow: 1, alignItems: 'flex-end' },
-  figure: { justifyContent: 'flex-end' },
+  // Each target extends up over its label, to reach 44 pt.
+  target: { justifyContent: 'flex-end', marginTop: -19 },
+  mainTarget: { justifyContent: 'flex-end', marginTop: -9 },
   mainFigure: { alignItems: 'flex-end' },
   badge: { position: 'absolute', top: -1, left: 0, pointerEvents: 'none' },
 });
