@@ -71,7 +71,7 @@ async function chooseLibraryFile(app, buffer) {
 }
 
 const createScene = (name, prepare, options = NEW_YORK_EXAMPLE) => ({
-  name: `library-${name}`,
+  name,
   options,
   prepare,
 });
