@@ -1,6 +1,7 @@
 const MIME_TYPES = {
   csv: 'text/csv',
   pdf: 'application/pdf',
+  txt: 'text/plain',
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 };
 

@@ -10,7 +10,11 @@ export { createCustomerSheet } from './customerSheet/createCustomerSheet';
 export { createCustomerText } from './customerSheet/createCustomerText';
 export { createCustomerWorkbook } from './customerSheet/createCustomerWorkbook';
 export { createProductPricer } from './customerSheet/createProductPricer';
-export { describeAbv, describePack } from './customerSheet/describeCustomerSheet';
+export {
+  describeAbv,
+  describePack,
+  describeStatus,
+} from './customerSheet/describeCustomerSheet';
 export { getPageSize } from './html/renderPages';
 export { getProductName, joinDetails } from './labels';
 export { createPriceListCsv } from './priceList/createPriceListCsv';

@@ -37,7 +37,10 @@ export function BuildExportSheet({ isOpen, onClose }) {
       actions={[
         createAction('pdf', { onPress: previewPdf }),
         createAction('print', { onPress: printBuild }),
-        createAction('workbook', { proFeature: 'excel', onPress: exportWorkbook }),
+        createAction('workbook', {
+          proFeature: 'excel',
+          onPress: exportWorkbook,
+        }),
         createAction('customerSheet', {
           proFeature: 'customerSheets',
           onPress: () => navigation.navigate('CustomerSheet'),

@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { ActionSheet, showToast } from '../../components';
-import { createPriceListCsv, createPriceListWorkbook } from '../../domain/exports';
+import {
+  createPriceListCsv,
+  createPriceListWorkbook,
+} from '../../domain/exports';
 import { useTextContext } from '../../i18n';
 import { useStores } from '../../stores/AppContext';
 import { ExportProgressSheet } from './ExportProgressSheet';
@@ -8,11 +11,11 @@ import { useExport } from './useExport';
 import { useExportActionFactory } from './useExportActionFactory';
 
 function readPricedList(stores, listId) {
-  const list = stores.priceLists.getState().lists.find(({ id }) => id === listId);
+  const list = stores.priceLists.getState().getList(listId);
   const { markets } = stores.markets.getState();
   return {
     list,
-    market: markets.find(({ id }) => id === list.marketId),
+    market: markets.find(({ id }) => id === list.marketId) ?? markets[0],
     exchangeRates: stores.exchangeRates.getState().exchangeRates,
     rateSet: stores.rates.getState().rateSet,
     date: stores.calendar.getState().today,

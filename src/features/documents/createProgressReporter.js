@@ -9,7 +9,7 @@ export function createProgressReporter({ onProgress, signal }) {
   let sliceStart = Date.now();
   return async function reportProgress(fraction) {
     if (Date.now() - sliceStart >= SLICE_MS && !signal.aborted) {
-      onProgress(fraction);
+      onProgress?.(fraction);
       await new Promise(resolve => setTimeout(resolve));
       sliceStart = Date.now();
     }

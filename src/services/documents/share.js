@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
-import { convertPathToUri } from '../lists/files';
+import { convertPathToUri, convertUriToPath } from '../lists/files';
 
 const COPY_LIFETIME_MS = 60 * 60 * 1000;
 
@@ -44,7 +44,7 @@ async function shareCopy({ uri, name, mimeType }) {
   const directory = `${getCopyDirectory()}/${Date.now()}`;
   const path = `${directory}/${name}`;
   await BlobUtil.fs.mkdir(directory);
-  await BlobUtil.fs.cp(decodeURIComponent(uri.replace('file://', '')), path);
+  await BlobUtil.fs.cp(convertUriToPath(uri), path);
   return shareOriginal({ uri: convertPathToUri(path), mimeType });
 }
 

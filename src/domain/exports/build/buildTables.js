@@ -125,7 +125,9 @@ export function describeRatesTable({ steps, checkout }, text) {
     ...(checkout?.taxes ?? []),
   ];
   const ratesById = new Map(
-    charges.flatMap(({ rates, badge }) => rates.map(rate => [rate.id, { rate, badge }])),
+    charges.flatMap(({ rates, badge }) =>
+      rates.map(rate => [rate.id, { rate, badge }]),
+    ),
   );
   return {
     title: t('documents.build.rates'),
@@ -134,6 +136,8 @@ export function describeRatesTable({ steps, checkout }, text) {
       { label: t('documents.build.amount'), width: 140 },
       { label: t('documents.source'), width: 310 },
     ],
-    rowGroups: [...ratesById.values()].map(entry => [createRateRow(entry, text)]),
+    rowGroups: [...ratesById.values()].map(entry => [
+      createRateRow(entry, text),
+    ]),
   };
 }

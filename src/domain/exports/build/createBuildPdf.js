@@ -46,7 +46,10 @@ function createWarningBlocks({ badges, notices }, width, text) {
  * Returns the `{ name, html, pageSize }` of a priced build's report.
  * `outletPrices` are the consumer prices as Details lists them.
  */
-export function createBuildPdf({ input, result, outletPrices, pageSize }, text) {
+export function createBuildPdf(
+  { input, result, outletPrices, pageSize },
+  text,
+) {
   const { t, format } = text;
   const width = getContentWidth(pageSize);
   const { title, subtitle } = describeBuildTitle(input, text);

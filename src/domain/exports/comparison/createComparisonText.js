@@ -1,6 +1,10 @@
 import { describeTier, getMarketName } from '../../pricing';
 import { describeBadges, joinDetails } from '../labels';
-import { describeComparisonTitle, describeRowNote } from './describeComparison';
+import {
+  describeComparisonFile,
+  describeComparisonTitle,
+  describeRowNote,
+} from './describeComparison';
 
 function describeRow({ market, result }, text) {
   const { t, format } = text;
@@ -26,10 +30,11 @@ function describeRow({ market, result }, text) {
 
 export function createComparisonText(comparison, text) {
   const { title, subtitle } = describeComparisonTitle(comparison, text);
-  return [
+  const message = [
     [title, subtitle],
     ...comparison.rows.map(row => describeRow(row, text)),
   ]
     .map(lines => lines.join('\n'))
     .join('\n\n');
+  return { ...describeComparisonFile(comparison, 'txt', text), message };
 }

@@ -22,9 +22,11 @@ const FIRST_PRICE_COLUMN = 2;
 const MAX_SHEET_NAME_LENGTH = 31;
 
 // The inputs that describe the purchase, and so are equal in every market.
-const SHARED_INPUT_ID = /^(price|units|sizeMl|abv|freightToPort|discount\.\d+)$/;
+const SHARED_INPUT_ID =
+  /^(price|units|sizeMl|abv|freightToPort|discount\.\d+)$/;
 
-const isPriceColumn = index => Boolean(PRICE_FIELDS[index - FIRST_PRICE_COLUMN]);
+const isPriceColumn = index =>
+  Boolean(PRICE_FIELDS[index - FIRST_PRICE_COLUMN]);
 
 /** The number makes the name unique. Excel forbids the replaced characters. */
 function createSheetName(market, index, text) {
@@ -34,8 +36,14 @@ function createSheetName(market, index, text) {
 
 /** Appends the shared inputs to the summary, and returns their addresses by id. */
 function addSharedInputs(summary, model, { t, format }) {
-  const headers = [t('documents.workbook.inputs'), t('documents.workbook.value')];
-  summary.rows.push([], createHeaderRow(headers, index => index === 1));
+  const headers = [
+    t('documents.workbook.inputs'),
+    t('documents.workbook.value'),
+  ];
+  summary.rows.push(
+    [],
+    createHeaderRow(headers, index => index === 1),
+  );
   const addresses = new Map();
   for (const cell of model.cells.filter(({ id }) => SHARED_INPUT_ID.test(id))) {
     const rowNumber = summary.rows.push([
@@ -61,7 +69,10 @@ export async function createComparisonWorkbook(comparison, text) {
     columnWidths: COLUMN_WIDTHS,
     rows: [
       [createTextCell(title, 'title')],
-      ...createParagraphRows([subtitle, t('documents.comparison.instructions')]),
+      ...createParagraphRows([
+        subtitle,
+        t('documents.comparison.instructions'),
+      ]),
       [],
       createHeaderRow(table.headers, isPriceColumn),
       ...tableRows,

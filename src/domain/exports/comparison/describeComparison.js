@@ -1,5 +1,10 @@
 // A comparison is `{ rows: [{ market, build, result }], rateSet, date }`.
-import { describeErrorWithField, describeNotice, describeTier, getMarketName } from '../../pricing';
+import {
+  describeErrorWithField,
+  describeNotice,
+  describeTier,
+  getMarketName,
+} from '../../pricing';
 import { describeFile } from '../files';
 import {
   describeBadges,
@@ -24,8 +29,7 @@ export function describeComparisonTitle({ rows, date }, text) {
     title: getProductName(build, text),
     subtitle: joinDetails([
       text.t('documents.comparison.title'),
-        isValidProduct &&
-        describePackAndAbv(build, text),
+      isValidProduct && describePackAndAbv(build, text),
       text.format.formatDate(date),
     ]),
   };

@@ -15,6 +15,9 @@ export function createCustomerCsv(sheet, text) {
   ].filter(([firstCell]) => firstCell);
   return {
     ...describeCustomerFile(sheet, 'csv', text),
-    bytes: createCsv({ ...createCustomerTable(sheet, text), notes }, text.format),
+    bytes: createCsv(
+      { ...createCustomerTable(sheet, text), notes },
+      text.format,
+    ),
   };
 }

@@ -6,7 +6,11 @@ import {
   createNoteBlock,
 } from '../html/blocks';
 import { getContentWidth, getPageSize, renderPages } from '../html/renderPages';
-import { createTable, fitColumnWidth, getFirstColumnWidth } from '../html/tables';
+import {
+  createTable,
+  fitColumnWidth,
+  getFirstColumnWidth,
+} from '../html/tables';
 import { joinDetails } from '../labels';
 import {
   describeAbv,
@@ -31,7 +35,11 @@ function createRowGroup(product, sheet, text) {
       isStrong: index === 0,
     }));
   const productRow = [
-    { text: product.name, badge: describeStatus(product, text), isStrong: true },
+    {
+      text: product.name,
+      badge: describeStatus(product, text),
+      isStrong: true,
+    },
     { text: describePack(product, text), isMuted: true },
     { text: describeAbv(product, text), isMuted: true },
     ...createPriceCells(product.prices),
@@ -48,8 +56,16 @@ function createRowGroup(product, sheet, text) {
 function createColumns({ priceLabels }, rowGroups, { t }) {
   const otherColumns = [
     { label: t('product.pack'), width: MIN_COLUMN_WIDTH },
-    { label: t('documents.customer.abv'), width: MIN_COLUMN_WIDTH, isNumeric: true },
-    ...priceLabels.map(label => ({ label, width: MIN_PRICE_WIDTH, isNumeric: true })),
+    {
+      label: t('documents.customer.abv'),
+      width: MIN_COLUMN_WIDTH,
+      isNumeric: true,
+    },
+    ...priceLabels.map(label => ({
+      label,
+      width: MIN_PRICE_WIDTH,
+      isNumeric: true,
+    })),
   ].map((column, index) => {
     const texts = rowGroups.map(([productRow]) => productRow[index + 1].text);
     return { ...column, width: fitColumnWidth(texts, column.width) };

@@ -38,7 +38,8 @@ function listPriceColumns({ market, tierIds, includesListPrice }, text) {
 const selectInteger = value => (Number.isInteger(value) ? value : null);
 
 function createProduct({ build, result }, { columns, includesDeals }, text) {
-  const selectPrices = prices => columns.map(({ getPrice }) => getPrice(prices));
+  const selectPrices = prices =>
+    columns.map(({ getPrice }) => getPrice(prices));
   const deals = result.ok && includesDeals ? result.deals : [];
   return {
     name: getProductName(build, text),
@@ -60,7 +61,12 @@ function listFootnotes({ pricedProducts, market, rateSet, date }, text) {
   ];
   const sample = pricedProducts.find(({ result }) => result.ok);
   if (sample) {
-    const { salesTax } = priceBuild({ build: sample.build, market, rateSet, date });
+    const { salesTax } = priceBuild({
+      build: sample.build,
+      market,
+      rateSet,
+      date,
+    });
     footnotes.push(describeSalesTax(salesTax, text));
   }
   if (pricedProducts.some(({ result }) => result.badge === 'estimate')) {

@@ -1,12 +1,13 @@
 import { joinDetails } from '../labels';
 import {
   describeAbv,
+  describeCustomerFile,
   describePack,
   describeStatus,
   listDetails,
 } from './describeCustomerSheet';
 
-/** Returns the sheet as a message, which needs no fixed-width font. */
+/** Returns `{ name, mimeType, message }`. The message needs no fixed-width font. */
 export function createCustomerText(sheet, text) {
   const { t, format } = text;
   const describePrices = prices =>
@@ -32,14 +33,17 @@ export function createCustomerText(sheet, text) {
   const paragraphs = [
     [
       joinDetails([t('documents.customer.title'), sheet.businessName]),
-      ...listDetails(sheet, text).map(({ label, value }) => `${label}: ${value}`),
+      ...listDetails(sheet, text).map(
+        ({ label, value }) => `${label}: ${value}`,
+      ),
     ],
     [sheet.note],
     ...sheet.products.map(describeProduct),
     sheet.footnotes,
   ];
-  return paragraphs
+  const message = paragraphs
     .map(lines => lines.filter(Boolean).join('\n'))
     .filter(Boolean)
     .join('\n\n');
+  return { ...describeCustomerFile(sheet, 'txt', text), message };
 }

@@ -16,7 +16,12 @@ export function createProductPricer({ market, exchangeRates, rateSet, date }) {
   function priceListRow({ list, row }) {
     if (!listPricers.has(list)) {
       const terms = getListTerms({ list, market, exchangeRates });
-      const priceRow = createListPricer({ build: terms, market, rateSet, date });
+      const priceRow = createListPricer({
+        build: terms,
+        market,
+        rateSet,
+        date,
+      });
       listPricers.set(list, { terms, priceRow });
     }
     const { terms, priceRow } = listPricers.get(list);

@@ -2,7 +2,10 @@ import { describeFile } from '../files';
 import { createMoneyCell, createNumberCell } from '../table';
 
 export function describeCustomerFile({ customer, date }, extension, { t }) {
-  return describeFile([t('documents.customer.title'), customer, date], extension);
+  return describeFile(
+    [t('documents.customer.title'), customer, date],
+    extension,
+  );
 }
 
 /** Returns the `{ label, value }` of each detail above the prices. */
@@ -10,7 +13,10 @@ export function listDetails(sheet, { t, format }) {
   return [
     { label: t('documents.customer.preparedFor'), value: sheet.customer },
     { label: t('documents.market'), value: sheet.region },
-    { label: t('documents.customer.date'), value: format.formatDate(sheet.date) },
+    {
+      label: t('documents.customer.date'),
+      value: format.formatDate(sheet.date),
+    },
     {
       label: t('documents.customer.validUntil'),
       value: sheet.validUntil && format.formatDate(sheet.validUntil),

@@ -30,7 +30,10 @@ export function createInputsSheet({ title, subtitle, models }, text) {
 
   function addSection(heading, noteHeading, isIncluded) {
     const headers = [heading, t('documents.workbook.value'), noteHeading];
-    rows.push([], createHeaderRow(headers, index => index === 1));
+    rows.push(
+      [],
+      createHeaderRow(headers, index => index === 1),
+    );
     const cellsByKey = new Map(
       models.flatMap(({ cells }) =>
         cells.filter(isIncluded).map(cell => [getCellKey(cell), cell]),

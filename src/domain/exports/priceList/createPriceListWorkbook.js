@@ -29,7 +29,12 @@ function createProducts(pricedList, text, reportProgress) {
   function getModel(row) {
     const key = getProfileKey(row);
     if (!modelsByProfile.has(key)) {
-      const input = { build: createRowBuild(terms, row), market, rateSet, date };
+      const input = {
+        build: createRowBuild(terms, row),
+        market,
+        rateSet,
+        date,
+      };
       modelsByProfile.set(key, createSpreadsheetModel(input, text));
     }
     return modelsByProfile.get(key);
@@ -69,7 +74,11 @@ function layOutColumns(models, market, text) {
 }
 
 /** Resolves to a workbook with a row of formulas for each product, and a sheet of shared inputs. */
-export async function createPriceListWorkbook(pricedList, text, reportProgress) {
+export async function createPriceListWorkbook(
+  pricedList,
+  text,
+  reportProgress,
+) {
   const { market } = pricedList;
   const products = await createProducts(
     pricedList,

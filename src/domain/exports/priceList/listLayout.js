@@ -39,7 +39,9 @@ export function listColumns(models, role) {
 /** Returns a Map from getColumnKey to the index of each of `columns`, which may have gaps. */
 export function indexColumns(columns) {
   return new Map(
-    columns.flatMap((cell, index) => (cell ? [[getColumnKey(cell), index]] : [])),
+    columns.flatMap((cell, index) =>
+      cell ? [[getColumnKey(cell), index]] : [],
+    ),
   );
 }
 
@@ -83,7 +85,12 @@ export function compileRowWriter(
 
   return function fillRow(row, rowNumber, price) {
     const values = model.getValues(price);
-    for (const { columnIndex, valueIndex, styleKey, formulaParts } of templates) {
+    for (const {
+      columnIndex,
+      valueIndex,
+      styleKey,
+      formulaParts,
+    } of templates) {
       row[columnIndex] = {
         t: 'n',
         v: Number(values[valueIndex]),

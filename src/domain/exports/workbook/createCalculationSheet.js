@@ -60,7 +60,10 @@ export function createCalculationSheet(
       t('documents.workbook.value'),
       sectionKey === 'rates' ? t('documents.source') : '',
     ];
-    rows.push([], createHeaderRow(headers, index => index === 1));
+    rows.push(
+      [],
+      createHeaderRow(headers, index => index === 1),
+    );
     return cells.map(cell => {
       const row = [
         createTextCell(cell.label),

@@ -16,7 +16,10 @@ function layOutParagraphs(rows, columnWidths) {
     if (cell?.z.startsWith('paragraph')) {
       const lineCount = cell.v
         .split('\n')
-        .reduce((sum, line) => sum + Math.ceil(line.length / sheetWidth || 1), 0);
+        .reduce(
+          (sum, line) => sum + Math.ceil(line.length / sheetWidth || 1),
+          0,
+        );
       merges.push({ s: { r, c: 0 }, e: { r, c: columnWidths.length - 1 } });
       rowProperties[r] = { hpt: lineCount * LINE_HEIGHT_POINTS };
     }
