@@ -75,7 +75,15 @@ export function DealCard({
 
   function describeFieldError(fieldName) {
     const error = errors.find(({ field }) => field.endsWith(fieldName));
-    return error && !isBlank ? describeError(error, text) : undefined;
+    if (!error || isBlank) {
+      return undefined;
+    }
+    const isInvalidCount =
+      fieldName === 'minCases' && error.code === 'notANumber';
+    return describeError(
+      isInvalidCount ? { ...error, code: 'notAnInteger' } : error,
+      text,
+    );
   }
 
   return (
