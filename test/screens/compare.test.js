@@ -116,8 +116,7 @@ test('a missing tariff is entered from its row', async () => {
   await renderCompare({ build: { originCountry: 'LB' } });
   await pressControl('Enter rate: New York');
   enterText('Your rate', '10');
-  await pressControl('Use this rate');
-  await pressControl('Close');
+  await pressControl('Save rate');
   expect(getRow(/^New York, .*Shelf \$\d/)).toBeOnTheScreen();
 });
 
