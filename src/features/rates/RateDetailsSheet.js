@@ -1,7 +1,10 @@
 import { useState } from 'react';
 import { Button, Notice, Sheet } from '../../components';
-import { resetRateOverride, setRateOverride } from '../../domain/pricing';
-import { getOverrideScope } from '../../domain/pricing/plan/overrideScope';
+import {
+  getOverrideScope,
+  resetRateOverride,
+  setRateOverride,
+} from '../../domain/pricing';
 import { useTextContext } from '../../i18n';
 import { useAppStore } from '../../stores/AppContext';
 import { describeCase, describeRowTitle } from './describeRateRow';

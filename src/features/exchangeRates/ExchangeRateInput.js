@@ -1,0 +1,75 @@
+import { useRef } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { DecimalInput, InputAction } from '../../components';
+import { useTextContext } from '../../i18n';
+import { useStores } from '../../stores/AppContext';
+import { useDailyRate } from './useDailyRate';
+
+function describeSource({ rate, source, date }, { t, format }) {
+  if (typeof rate !== 'string' || !source) {
+    return undefined;
+  }
+  const sourceName = t(`exchangeRates.sources.${source}`);
+  return date ? `${sourceName} · ${format.formatDate(date)}` : sourceName;
+}
+
+/**
+ * An exchange rate, typed or fetched from the ECB, which is also remembered for
+ * its pair. `conversion` is `{ from, to, rate, source, date }`, and `onChange`
+ * receives the last three.
+ */
+export function ExchangeRateInput({ conversion, error, onChange, ...props }) {
+  const text = useTextContext();
+  const { t } = text;
+  const stores = useStores();
+  const inputRef = useRef(null);
+  const { from, to } = conversion;
+
+  function changeRate(exchangeRate) {
+    onChange(exchangeRate);
+    stores.exchangeRates
+      .getState()
+      .rememberExchangeRate({ from, to, ...exchangeRate });
+  }
+
+  function enterRate(rate) {
+    const { today } = stores.calendar.getState();
+    changeRate({ rate, source: 'manual', date: today });
+  }
+
+  const { fetchDailyRate, isFetching, failureMessage } = useDailyRate(
+    conversion,
+    {
+      onRate: changeRate,
+      onFailure(message) {
+        AccessibilityInfo.announceForAccessibility(message);
+        inputRef.current?.focus();
+      },
+    },
+  );
+
+  return (
+    <DecimalInput
+      ref={inputRef}
+      label={t('exchangeRates.label', { from, to })}
+      value={conversion.rate}
+      onChange={enterRate}
+      error={isFetching ? undefined : (failureMessage ?? error)}
+      hint={
+        isFetching
+          ? t('exchangeRates.fetching')
+          : describeSource(conversion, text)
+      }
+      accessory={
+        <InputAction
+          icon={isFetching ? 'timer-sand' : 'refresh'}
+          text={t('exchangeRates.daily')}
+          label={t('exchangeRates.dailyLabel')}
+          aria-busy={isFetching}
+          onPress={fetchDailyRate}
+        />
+      }
+      {...props}
+    />
+  );
+}
