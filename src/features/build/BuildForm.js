@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { FormScrollView } from '../../components';
 import { spacing } from '../../theme';
+import { RateChangeNotice } from '../rates/RateChangeNotice';
 import { BuildNotices } from './BuildNotices';
 import { CostCard } from './CostCard';
 import { CurrencyRiskCard } from './CurrencyRiskCard';
@@ -13,6 +14,7 @@ export function BuildForm() {
   return (
     <View style={styles.form}>
       <FormScrollView contentContainerStyle={styles.cards}>
+        <RateChangeNotice />
         <CostCard />
         <ProductCard />
         {/* Below the main inputs, so that a notice never moves them mid-entry. */}

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components';
 import { useAppStore } from '../../stores/AppContext';
-import { RateChangeNotice } from '../rates/RateChangeNotice';
 import { UpcomingRateNotice } from '../rates/UpcomingRateNotice';
 import { ResultNotices } from './ResultNotices';
 import { withDeferredPricing } from './withDeferredPricing';
@@ -29,7 +28,6 @@ export function BuildNotices() {
       <ModeSwitchNotice />
       <LiveResultNotices />
       <UpcomingRateNotice />
-      <RateChangeNotice />
     </>
   );
 }
