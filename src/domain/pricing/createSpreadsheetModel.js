@@ -1,5 +1,8 @@
+import { fixedPointArithmetic } from './arithmetic/fixedPointArithmetic';
 import { formulaArithmetic } from './arithmetic/formulaArithmetic';
+import { createTextReader } from './arithmetic/lines';
 import { mapTerms } from './model/cells';
+import { compileCells } from './model/compileCells';
 import { evaluateBuild } from './priceBuild';
 import { listResultBadges } from './result/badges';
 import { createTextGetter } from './result/listSteps';
@@ -48,6 +51,25 @@ function getRole(cell) {
   return cell.rate ? 'rate' : 'input';
 }
 
+const hasOfficialRate = cell =>
+  Boolean(cell.rate) && cell.rate.sourceKind !== 'user';
+
+/** Returns `getValues(price)`: the value of each cell for the same build at another valid price. */
+function createValueGetter({ cellList }, build) {
+  let evaluate = null;
+  return price => {
+    evaluate ??= compileCells({
+      outputs: cellList.cells.map(cell => ({
+        cell,
+        createReader: createTextReader,
+      })),
+      variableCell: cellList.findCell('price'),
+      build,
+    });
+    return evaluate(fixedPointArithmetic.parse(price));
+  };
+}
+
 /** Returns the labelled cells of a build, whose formulas come from the operations that price it. */
 export function createSpreadsheetModel(input, text) {
   const { model, getValue, errors } = evaluateBuild(input);
@@ -57,9 +79,7 @@ export function createSpreadsheetModel(input, text) {
   const getText = createTextGetter(getValue, input.build);
   const { cells } = model.cellList;
   const tierPrices = model.tiers.map(tier => tier.price.id);
-  const officialRateCells = cells.filter(
-    cell => cell.rate && cell.rate.sourceKind !== 'user',
-  );
+  const officialRateCells = cells.filter(hasOfficialRate);
   return {
     ok: true,
     currency: input.market.currency,
@@ -77,6 +97,7 @@ export function createSpreadsheetModel(input, text) {
       role: getRole(cell),
       label: describeCell(cell, input.build, text),
       note: cell.rate ? describeSource(cell.rate, text) : '',
+      scope: hasOfficialRate(cell) ? describeRateScope(cell.rate, text) : '',
       value: getText(cell),
       valueType: cell.valueType,
       currency: cell.currency,
@@ -88,6 +109,7 @@ export function createSpreadsheetModel(input, text) {
           ).text
         : null,
     })),
+    getValues: createValueGetter(model, input.build),
     outputs: {
       casePrice: model.casePrice.id,
       bottlePrice: model.bottlePrice.id,

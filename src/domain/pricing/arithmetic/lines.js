@@ -44,6 +44,18 @@ export function createPriceReader(value) {
     formatScaledInteger((slope * registers[register] + offset) / divisor, 2);
 }
 
+/** Reads a non-negative value as text, rounded to 10 decimal places. */
+export function createTextReader(value) {
+  const read = createValueReader(value);
+  const lastPlace = fixed.constant('0.0000000001');
+  const halfOfLastPlace = fixed.constant('0.00000000005');
+  return registers =>
+    formatScaledInteger(
+      (read(registers) + halfOfLastPlace) / lastPlace,
+      10,
+    ).replace(/\.?0+$/, '');
+}
+
 export function createIsNegativeReader(value) {
   const { register, slope, intercept } = toLine(value, 0);
   if (register === 0 && slope >= ZERO && intercept >= ZERO) {
