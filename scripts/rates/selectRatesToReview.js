@@ -3,30 +3,14 @@ import { addDays } from '../../src/domain/dates';
 const EXPIRY_WINDOW_DAY_COUNT = 14;
 const MAX_CHECK_AGE_DAY_COUNT = 365;
 
-const SCOPE_FIELDS = [
-  'scheduleId',
-  'category',
-  'productTypes',
-  'origins',
-  'outlet',
-  'optionId',
-  'exceptOptionId',
-  'component',
-  'abvAbove',
-  'abvFrom',
-  'abvBelow',
-  'abvUpTo',
-  'sizeAboveMl',
-  'sizeUpToMl',
-];
-
-const serializeScope = rate => JSON.stringify(rate, SCOPE_FIELDS);
+// A rate's id lists its schedule and conditions, and ends with its start date.
+const getScope = rate => rate.id.split(';effectiveFrom=')[0];
 
 function hasSuccessor(rate, rates) {
   return rates.some(
     candidate =>
       candidate.effectiveFrom === addDays(rate.effectiveTo, 1) &&
-      serializeScope(candidate) === serializeScope(rate),
+      getScope(candidate) === getScope(rate),
   );
 }
 

@@ -1,15 +1,18 @@
+import { assembleRateSet } from '../../src/domain/rates';
 import { selectRatesToReview } from './selectRatesToReview';
 
 const DATE = '2027-01-17';
 
-const createRate = fields => ({
-  scheduleId: 'uk-excise',
-  checkedOn: '2027-01-10',
-  ...fields,
-});
-
-const selectRates = (...rates) =>
-  selectRatesToReview({ rates: rates.map(createRate) }, DATE);
+function selectRates(...rows) {
+  const jurisdiction = {
+    country: 'UK',
+    sources: { hmrc: { name: 'HMRC', kind: 'primary' } },
+    checkedOn: rows[0].checkedOn ?? '2027-01-10',
+    schedules: [{ id: 'uk-excise', source: 'hmrc', rows }],
+  };
+  const rateSet = assembleRateSet({ jurisdictions: [jurisdiction] });
+  return selectRatesToReview(rateSet, DATE);
+}
 
 test.each([
   ['2027-01-31', 1],
@@ -31,8 +34,8 @@ test('an expired rate with a successor is not listed', () => {
 
 test('a row for another ABV band is not a successor', () => {
   const { expiringRates } = selectRates(
-    { effectiveTo: '2027-01-31', abvUpTo: '22' },
-    { effectiveFrom: '2027-02-01', abvAbove: '22' },
+    { effectiveTo: '2027-01-31', abvUpTo: 22 },
+    { effectiveFrom: '2027-02-01', abvAbove: 22 },
   );
 
   expect(expiringRates[0].hasSuccessor).toBe(false);

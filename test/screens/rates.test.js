@@ -68,6 +68,12 @@ describe('a row', () => {
     expect(getRow(/excise/i)).toHaveTextContent(/Out of date/);
   });
 
+  test('for a tariff asks for the origin while the build has none', async () => {
+    await openRates(createStatesideExample('NY', { mode: 'direct' }));
+
+    expect(getRow('Tariff')).toHaveTextContent(/Depends on the origin/);
+  });
+
   test('that the mode skips says why', async () => {
     await openRates(createStatesideExample('NY'));
 

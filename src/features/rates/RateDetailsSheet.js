@@ -48,6 +48,9 @@ function RateDetails({ row, input, onChangeMarket, onClose }) {
     onClose();
   }
 
+  if (row.status === 'needsOrigin') {
+    return <Notice message={t('rates.noAmount.needsOrigin')} />;
+  }
   if (isEditing) {
     return (
       <>

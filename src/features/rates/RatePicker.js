@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Button, MessageView, Notice, Screen } from '../../components';
-import { getMarketName } from '../../domain/pricing';
+import { getMarketName, validateBuild } from '../../domain/pricing';
 import { useTextContext } from '../../i18n';
 import { usePro } from '../pro';
 import { describeCase, describeJurisdiction } from './describeRateRow';
@@ -38,6 +38,7 @@ export function RatePicker({ savedMarket }) {
 
   const name = describeJurisdiction(market, text);
   const needsState = market.country === 'US' && !market.state;
+  const isBuildIncomplete = validateBuild(input.build, market).length > 0;
   const lacksDefaults =
     isPreview || rows.some(row => !row.option && !row.isApplied);
 
@@ -73,6 +74,7 @@ export function RatePicker({ savedMarket }) {
               })}
             />
           )}
+          {isBuildIncomplete && <Notice message={t('rates.incompleteBuild')} />}
           {isLocked && <ControlStateLockNotice name={name} />}
           {groupRateRows(rows).map(group => (
             <RateGroupCard

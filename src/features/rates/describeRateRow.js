@@ -12,10 +12,8 @@ export function describeRowTitle({ schedule, option }, text) {
 
 /** Returns the amounts that stack in the row, or the reason that it has none. */
 export function describeRowAmount(row, text) {
-  if (row.status === 'missing' || row.rates.length === 0) {
-    return text.t(
-      row.status === 'missing' ? 'rates.missing' : 'rates.notApplicable',
-    );
+  if (row.rates.length === 0) {
+    return text.t(`rates.noAmount.${row.status}`);
   }
   return row.rates.map(rate => describeRateAmount(rate, text)).join(' + ');
 }

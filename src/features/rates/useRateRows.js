@@ -1,10 +1,20 @@
 import { useMemo } from 'react';
 import {
+  getOverrideScope,
   listRateRows,
   moveBuildToMarket,
   needsControlFormula,
 } from '../../domain/pricing';
 import { useAppStore } from '../../stores/AppContext';
+
+/** A customs rate is unknown, and not missing, until the build has an origin. */
+function markOriginNeeded(row, build) {
+  const needsOrigin =
+    row.status !== 'notApplicable' &&
+    row.rates.length === 0 &&
+    getOverrideScope(row.schedule, build).originCountry === 'none';
+  return needsOrigin ? { ...row, status: 'needsOrigin' } : row;
+}
 
 const hideStateCost = row =>
   row.schedule.state ? { ...row, costPerCase: null } : row;
@@ -33,7 +43,9 @@ export function useRateRows(market, build) {
       date,
     };
     const isLocked = !isPro && needsControlFormula(input);
-    const rows = listRateRows(input);
+    const rows = listRateRows(input).map(row =>
+      markOriginNeeded(row, input.build),
+    );
     return { input, isLocked, rows: isLocked ? rows.map(hideStateCost) : rows };
   }, [sourceBuild, market, exchangeRates, rateSet, date, isPro]);
 }
