@@ -8,12 +8,12 @@ export const createError = (field, code, params = {}) => ({
 
 export const isEmpty = value => value === null || value === undefined;
 
-/** Returns the error of a required number field under `limits`, or null. */
+/** Returns the error of a required field, or null. A count is a number, and any other value a decimal string. */
 export function checkNumber(field, value, limits) {
   if (isEmpty(value)) {
     return createError(field, 'required');
   }
-  if (!isDecimalText(value) && !Number.isFinite(value)) {
+  if (limits.isInteger ? !Number.isFinite(value) : !isDecimalText(value)) {
     return createError(field, 'notANumber');
   }
   const number = Number(value);

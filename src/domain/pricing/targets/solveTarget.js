@@ -128,5 +128,5 @@ export function solveTarget(input) {
       errors: [error],
     };
   }
-  return createSolver(input)(String(input.targetPrice));
+  return createSolver(input)(input.targetPrice);
 }

@@ -1,6 +1,6 @@
 import { isDecimalText } from '../../numbers';
 import { findSchedule } from '../../rates';
-import { createStepLabel } from '../model/addMarketSteps';
+import { createStepLabel } from '../model/describePlannedStep';
 import { describeRateAmount, describeSchedule } from './describeRates';
 
 export function describeTier(tier, { t, format }) {
