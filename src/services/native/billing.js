@@ -35,11 +35,11 @@ async function queryState() {
 
 async function getStatus() {
   // Both stores cache ownership for offline use, but the price needs a connection.
-  const [state, price] = await Promise.all([
-    queryState(),
-    NativeBilling.queryPrice(PRO_PRODUCT_ID).catch(() => null),
-  ]);
-  return { state, price };
+  const price = await NativeBilling.queryPrice(PRO_PRODUCT_ID).catch(
+    () => null,
+  );
+  // Queried last, because a purchase can complete during a slow price query.
+  return { state: await queryState(), price };
 }
 
 async function resolveExistingPurchase() {

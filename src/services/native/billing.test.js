@@ -44,6 +44,14 @@ describe('getStatus', () => {
     expect(await billing.getStatus()).toEqual({ state: 'owned', price: null });
   });
 
+  test('reports a purchase that completes during the price query', async () => {
+    NativeBilling.queryPrice.mockImplementation(async () => {
+      await flushPromises();
+      NativeBilling.queryPurchases.mockResolvedValue([PURCHASE]);
+    });
+    expect((await billing.getStatus()).state).toBe('owned');
+  });
+
   test('rejects when the purchase query fails', async () => {
     NativeBilling.queryPurchases.mockRejectedValue(STORE_ERROR);
     await expect(billing.getStatus()).rejects.toBe(STORE_ERROR);

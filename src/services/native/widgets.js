@@ -13,7 +13,7 @@ const PAYLOAD_FIELDS = [
 export function createWidgets() {
   let publishedJson = null;
   return {
-    updateWidget(payload) {
+    async updateWidget(payload) {
       const payloadJson = JSON.stringify(payload, PAYLOAD_FIELDS);
       // WidgetKit limits the number of reloads a day.
       if (payloadJson !== publishedJson) {

@@ -20,28 +20,28 @@ function listPublishedPayloads() {
 
 beforeEach(() => NativeWidgets.updateWidget.mockReset());
 
-test('publishes the display fields and no others', () => {
-  createWidgets().updateWidget({ ...PAYLOAD, fob: '103.80' });
+test('publishes the display fields and no others', async () => {
+  await createWidgets().updateWidget({ ...PAYLOAD, fob: '103.80' });
   expect(listPublishedPayloads()).toEqual([PAYLOAD]);
 });
 
-test('publishes only a changed payload', () => {
+test('publishes only a changed payload', async () => {
   const widgets = createWidgets();
-  widgets.updateWidget(PAYLOAD);
-  widgets.updateWidget({ ...PAYLOAD });
-  widgets.updateWidget({ ...PAYLOAD, price: null });
+  await widgets.updateWidget(PAYLOAD);
+  await widgets.updateWidget({ ...PAYLOAD });
+  await widgets.updateWidget({ ...PAYLOAD, price: null });
   expect(listPublishedPayloads().map(({ price }) => price)).toEqual([
     '$24.90',
     null,
   ]);
 });
 
-test('publishes the same payload again after a failure', () => {
+test('publishes the same payload again after a failure', async () => {
   const widgets = createWidgets();
   NativeWidgets.updateWidget.mockImplementationOnce(() => {
     throw new Error('Native failure');
   });
-  expect(() => widgets.updateWidget(PAYLOAD)).toThrow('Native failure');
-  widgets.updateWidget(PAYLOAD);
+  await expect(widgets.updateWidget(PAYLOAD)).rejects.toThrow('Native failure');
+  await widgets.updateWidget(PAYLOAD);
   expect(NativeWidgets.updateWidget).toHaveBeenCalledTimes(2);
 });
