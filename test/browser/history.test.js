@@ -15,7 +15,7 @@ async function openHistory() {
     },
   });
   await app.openTab('History');
-  await app.getControl(/^Rioja, /).waitFor();
+  await app.getControl(/^Rioja/).waitFor();
   return app;
 }
 
@@ -33,14 +33,14 @@ const listActionButtons = app => app.getControl(/^Actions for /);
 
 test('swiping an entry deletes it', async () => {
   const app = await openHistory();
-  await swipeLeft(app, /^Rioja, /, 220);
+  await swipeLeft(app, /^Rioja/, 220);
   await app.page.getByText('Deleted Rioja').waitFor();
   expect(await listActionButtons(app).count()).toBe(1);
 });
 
 test('the context menu deletes an entry', async () => {
   const app = await openHistory();
-  await app.getControl(/^Rioja, /).click({ button: 'right' });
+  await app.getControl(/^Rioja/).click({ button: 'right' });
   await app.pressControl('Delete');
   await app.page.getByText('Deleted Rioja').waitFor();
   expect(await listActionButtons(app).count()).toBe(1);

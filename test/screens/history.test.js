@@ -18,8 +18,8 @@ const listProductNames = () =>
     .queryAllByRole('button', { name: /^Actions for / })
     .map(button => button.props.accessibilityLabel.replace('Actions for ', ''));
 const getEntryRow = () =>
-  screen.getByRole('button', { name: /^Côtes du Rhône, / });
-const openEntry = () => pressControl(/^Côtes du Rhône, /);
+  screen.getByRole('button', { name: 'Côtes du Rhône' });
+const openEntry = () => pressControl('Côtes du Rhône');
 
 function saveBuild({ build, history }, fields) {
   build.getState().updateBuild(fields);

@@ -38,14 +38,12 @@ function renderWithSupplier() {
     },
     seed({ suppliers, exchangeRates }) {
       suppliers.getState().saveSupplier(SUPPLIER);
-      exchangeRates
-        .getState()
-        .rememberExchangeRate({
-          from: 'EUR',
-          to: 'USD',
-          rate: '1.17',
-          source: 'manual',
-        });
+      exchangeRates.getState().rememberExchangeRate({
+        from: 'EUR',
+        to: 'USD',
+        rate: '1.17',
+        source: 'manual',
+      });
     },
   });
 }
@@ -59,7 +57,7 @@ async function openSupplierList() {
 
 async function openSupplierEditor() {
   const services = await openSupplierList();
-  await pressControl(/^Edit Caves de Loire/);
+  await pressControl('Caves de Loire');
   return services;
 }
 

@@ -28,10 +28,10 @@ async function enterTarget(options, price, label = 'Target shelf price') {
   enterText(label, price);
 }
 
-// £14.99 ÷ 1.2 VAT × 0.8 × 12 bottles − £34.4475 duty = £85.47.
+// £15.50 ÷ 1.2 VAT × 0.8 × 12 bottles − £34.4475 duty = £89.55.
 test('shows the payable FOB beside today’s', async () => {
-  await enterTarget(UK_EXAMPLE, '14.99');
-  expect(screen.getByLabelText('You can pay £85.47, FOB per case')).toBeOnTheScreen();
+  await enterTarget(UK_EXAMPLE, '15.50');
+  expect(screen.getByText('£89.55')).toBeOnTheScreen();
   expect(screen.getByText('£60.00')).toBeOnTheScreen();
 });
 
@@ -99,7 +99,7 @@ test('a target that the price ending rules out names the nearest price below', a
 test('a price point becomes the target when tapped', async () => {
   await renderApp(UK_EXAMPLE);
   await pressControl('Target');
-  await pressControl(/^£9\.99, /);
+  await pressControl('£9.99');
   await pressControl('Apply this cost');
   expect(readShelfPrice()).toBe('£9.99');
 });

@@ -130,7 +130,7 @@ const solveFor = (quantity, targetPrice) => async app => {
 
 async function openCompare(app) {
   await app.openTab('Markets');
-  await pressKey(app, 'markets.compareTitle');
+  await pressMatch(app, `^${app.t('markets.compareTitle')}`);
 }
 
 async function openSuppliers(app) {
@@ -140,7 +140,7 @@ async function openSuppliers(app) {
 
 async function restoreEntry(app) {
   await openHistory(app);
-  await pressMatch(app, '^Rioja Reserva 2020, ');
+  await pressMatch(app, '^Rioja Reserva 2020');
 }
 
 export const SCENES = [
@@ -214,10 +214,7 @@ export const SCENES = [
     options: SUPPLIERS,
     async prepare(app) {
       await openSuppliers(app);
-      await pressMatch(
-        app,
-        `^${app.t('suppliers.editName', { name: 'Caves' })}`,
-      );
+      await pressMatch(app, '^Caves de Loire');
     },
   },
   {
@@ -230,6 +227,16 @@ export const SCENES = [
     },
   },
   { name: 'history', options: HISTORY, prepare: openHistory },
+  {
+    name: 'historySideColumn',
+    options: HISTORY,
+    async prepare(app) {
+      const paneOption = app.getControl(app.t('tabs.History'), 'radio');
+      await ((await paneOption.isVisible())
+        ? paneOption.click()
+        : openHistory(app));
+    },
+  },
   { name: 'historyEmpty', options: PRO, prepare: openHistory },
   { name: 'historyLocked', options: UK_EXAMPLE, prepare: openHistory },
   {

@@ -60,7 +60,6 @@ function EntryRow({ entry, isCompact, actions, onShowActions }) {
   return (
     <View style={styles.row}>
       <Touchable
-        aria-label={`${name}, ${details}, ${savedAt}, ${labels[2]} ${figures[2]}`}
         accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
         onAccessibilityAction={() => actions.deleteEntry(entry)}
         onPress={() => actions.openEntry(entry)}

@@ -26,7 +26,6 @@ function SupplierRow({ supplier, hasDivider }) {
     'build',
     state => state.build.supplierId === supplier.id,
   );
-  const terms = describeSupplierTerms(supplier, text);
 
   function applyTerms() {
     applySupplier(supplier);
@@ -50,12 +49,12 @@ function SupplierRow({ supplier, hasDivider }) {
     <ContextMenu actions={menuActions}>
       <ListRow
         title={supplier.name}
-        caption={terms}
+        caption={describeSupplierTerms(supplier, text)}
         badge={
           isApplied && <Badge tone="accent" label={t('suppliers.inUse')} />
         }
         hasDivider={hasDivider}
-        aria-label={`${t('suppliers.editName', { name: supplier.name })}, ${terms}`}
+        accessibilityHint={t('suppliers.edit')}
         onPress={editSupplier}
         trailing={
           hasMarket && (

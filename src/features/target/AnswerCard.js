@@ -3,14 +3,13 @@ import { AppText, Card, ListRow, Notice, RateBadge } from '../../components';
 import {
   applySolution,
   describeTargetFailure,
-  getMarketName,
   priceBuild,
 } from '../../domain/pricing';
 import { useTextContext } from '../../i18n';
 import { spacing } from '../../theme';
 import { describeNoPrice } from '../build/describeNoPrice';
 import {
-  describeCostUnit,
+  describeUnit,
   formatChange,
   formatSolvedValue,
 } from './describeAnswer';
@@ -64,30 +63,30 @@ export function AnswerCard({ input, solveFor, solution, onUseTarget }) {
   });
   return (
     <Card isHighlighted>
-      <View accessible aria-live="polite" style={styles.answer}>
-        <AppText variant="label" color="secondaryText">
-          {t(`target.answers.${solveFor}`)}
-        </AppText>
-        <AppText variant="display" color="accentText">
-          {formatSolvedValue(solution.value, context)}
-        </AppText>
-        <AppText variant="caption" color="secondaryText">
-          {t(`target.units.${solveFor}`, {
-            context: input.build.discounts.some(Boolean)
-              ? 'discounted'
-              : undefined,
-            costUnit: describeCostUnit(input.build, t),
-            market: getMarketName(input.market, text),
-          })}
+      <View style={styles.comparison}>
+        <View accessible aria-live="polite" style={styles.answer}>
+          <AppText variant="label" color="secondaryText">
+            {t(`target.answers.${solveFor}`)}
+          </AppText>
+          <AppText variant="display" color="accentText">
+            {formatSolvedValue(solution.value, context)}
+          </AppText>
+        </View>
+        {change && (
+          <View accessible style={styles.today}>
+            <AppText variant="label" color="secondaryText">
+              {t('target.today')}
+            </AppText>
+            <AppText variant="figure">
+              {formatSolvedValue(solution.currentValue, context)}
+            </AppText>
+          </View>
+        )}
+        <AppText variant="caption" color="secondaryText" style={styles.unit}>
+          {describeUnit(solveFor, input, text)}
         </AppText>
       </View>
-      <View style={styles.rows}>
-        {change && (
-          <ListRow
-            title={t('target.today')}
-            value={formatSolvedValue(solution.currentValue, context)}
-          />
-        )}
+      <View style={solution.isExact && styles.lastRows}>
         {change && <ListRow title={t('target.change')} value={change} />}
         <ListRow
           title={t(`target.reached.${input.build.outlet}`)}
@@ -103,6 +102,15 @@ export function AnswerCard({ input, solveFor, solution, onUseTarget }) {
 }
 
 const styles = StyleSheet.create({
+  comparison: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    rowGap: 2,
+  },
   answer: { gap: 2 },
-  rows: { marginBottom: -spacing.md },
+  today: { flexGrow: 1, alignItems: 'flex-end', gap: spacing.sm },
+  unit: { width: '100%' },
+  lastRows: { marginBottom: -spacing.md },
 });

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
-import { Card } from '../../components';
+import { AppText, Card } from '../../components';
 import { Decimal } from '../../domain/numbers';
 import { listPricePoints } from '../../domain/pricing';
 import { useTextContext } from '../../i18n';
 import { FigureTable } from '../trading/FigureTable';
 import {
-  describeCostUnit,
+  describeUnit,
   formatChange,
   formatSolvedValue,
 } from './describeAnswer';
@@ -18,10 +18,14 @@ export function PricePointsCard({
   selectedPrice,
   onSelect,
 }) {
-  const { t, format } = useTextContext();
+  const text = useTextContext();
+  const { t, format } = text;
   const { build, market } = input;
   const points = useMemo(
-    () => listPricePoints({ ...input, tierId, targetPrice: centerPrice }),
+    () =>
+      listPricePoints({ ...input, tierId, targetPrice: centerPrice }).filter(
+        point => point.ok,
+      ),
     [input, tierId, centerPrice],
   );
   if (points.length === 0) {
@@ -31,27 +35,31 @@ export function PricePointsCard({
   const hasCost = typeof build.price === 'string';
 
   function describePoint(point) {
-    if (!point.ok) {
-      return { caption: t('target.notReachable') };
-    }
-    const cost = formatSolvedValue(point.value, context);
+    // Rounding down keeps a quoted cost within its price point.
+    const value = new Decimal(point.value).toFixed(2, Decimal.ROUND_DOWN);
+    const cost = formatSolvedValue(value, context);
     return {
       caption: point.isExact
         ? null
         : t('target.nearest', {
             price: format.formatMoney(point.price, market.currency),
           }),
-      figures: hasCost ? [formatChange(point, context), cost] : [cost],
+      figures: hasCost
+        ? [formatChange({ ...point, value }, context), cost]
+        : [cost],
     };
   }
 
   return (
     <Card icon="stairs" title={t('target.pricePoints')} isList>
+      <AppText variant="caption" color="secondaryText">
+        {describeUnit('fob', input, text)}
+      </AppText>
       <FigureTable
         titleLabel={t(build.outlet === 'list' ? 'common.list' : 'common.shelf')}
         labels={[
           ...(hasCost ? [t('target.change')] : []),
-          describeCostUnit(build, t),
+          t('target.answers.fob'),
         ]}
         rows={points.map(point => ({
           key: point.targetPrice,

@@ -2,6 +2,8 @@ import { useDeferredValue, useState } from 'react';
 import { Button, Notice, Screen, SegmentedControl } from '../../components';
 import { describeError, solveTarget } from '../../domain/pricing';
 import { useTextContext } from '../../i18n';
+import { useLayout } from '../../theme';
+import { useIsKeyboardVisible } from '../build/useIsKeyboardVisible';
 import { Columns } from '../trading/Columns';
 import { describeBuildInMarket } from '../trading/describeBuild';
 import { AnswerCard } from './AnswerCard';
@@ -14,6 +16,9 @@ const SOLVED_QUANTITIES = ['fob', 'margin', 'depletion'];
 export function TargetSolver({ input, result }) {
   const text = useTextContext();
   const { t } = text;
+  // On a phone, the answer needs the footer's room above the keyboard.
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const { isWide } = useLayout();
   const applySolution = useApplySolution();
   const [targetPrice, setTargetPrice] = useState(null);
   const [solveFor, setSolveFor] = useState('fob');
@@ -45,12 +50,14 @@ export function TargetSolver({ input, result }) {
       subtitle={describeBuildInMarket(input, text)}
       isFullWidth
       footer={
-        <Button
-          label={t(`target.apply.${solveFor}`)}
-          icon="check"
-          isDisabled={!solution?.ok}
-          onPress={() => applySolution(input, solveFor, solution)}
-        />
+        (isWide || !isKeyboardVisible) && (
+          <Button
+            label={t(`target.apply.${solveFor}`)}
+            icon="check"
+            isDisabled={!solution?.ok}
+            onPress={() => applySolution(input, solveFor, solution)}
+          />
+        )
       }
     >
       <Columns>

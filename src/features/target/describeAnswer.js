@@ -1,4 +1,5 @@
 import { Decimal } from '../../domain/numbers';
+import { getMarketName } from '../../domain/pricing';
 
 // The solver gives more than two decimals only where cents miss the target.
 const SOLUTION_DECIMALS = 4;
@@ -27,7 +28,13 @@ export function formatChange({ value, currentValue }, context) {
   return formatSolvedValue(change, context, { isSigned: true });
 }
 
-/** Returns "Ex-cellars per bottle": the basis and unit of the build's price. */
-export function describeCostUnit({ basis, priceUnit }, t) {
-  return `${t(`product.basis.${basis}`)} ${t(`product.priceUnit.${priceUnit}`)}`;
+/** Says what the solved value measures, such as "Ex-cellars per bottle". */
+export function describeUnit(solveFor, { build, market }, text) {
+  const { t } = text;
+  return t(`target.units.${solveFor}`, {
+    context: build.discounts.some(Boolean) ? 'discounted' : undefined,
+    basis: t(`product.basis.${build.basis}`),
+    priceUnit: t(`product.priceUnit.${build.priceUnit}`),
+    market: getMarketName(market, text),
+  });
 }

@@ -8,11 +8,6 @@ import { LabeledFigures } from './LabeledFigures';
 // The screen's and the card's horizontal padding, until the table is measured.
 const ESTIMATED_INSET = 54;
 
-function describeRow({ title, caption, figures = [] }, labels) {
-  const cells = figures.map((figure, index) => `${labels[index]} ${figure}`);
-  return [title, caption, ...cells].filter(Boolean).join(', ');
-}
-
 function FigureRow({ row, labels, columnWidths }) {
   const styles = useStyles();
   const { title, caption, badge, figures, isCurrent, onPress, trailing } = row;
@@ -21,21 +16,27 @@ function FigureRow({ row, labels, columnWidths }) {
     <View style={styles.row}>
       <Container
         accessible
-        aria-label={onPress && describeRow(row, labels)}
+        accessibilityHint={figures && labels.join(', ')}
         aria-current={isCurrent}
         onPress={onPress}
         style={[styles.content, columnWidths && styles.columns]}
       >
-        <View style={[styles.titles, columnWidths && styles.fill]}>
+        <View style={columnWidths && styles.fill}>
           <AppText variant="strong" color={isCurrent ? 'accentText' : 'text'}>
             {title}
           </AppText>
-          {caption ? (
-            <AppText variant="caption" color="secondaryText">
-              {caption}
-            </AppText>
-          ) : null}
-          {badge}
+          <View style={styles.captionLine}>
+            {caption ? (
+              <AppText
+                variant="caption"
+                color="secondaryText"
+                style={styles.caption}
+              >
+                {caption}
+              </AppText>
+            ) : null}
+            {badge}
+          </View>
         </View>
         {figures && !columnWidths && (
           <LabeledFigures labels={labels} figures={figures} />
@@ -111,7 +112,14 @@ const useStyles = createStylesHook(colors => ({
   },
   content: { flex: 1, rowGap: spacing.sm, paddingVertical: spacing.md },
   columns: { flexDirection: 'row', alignItems: 'center' },
-  titles: { alignItems: 'flex-start', gap: 2 },
+  captionLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    rowGap: 2,
+  },
+  caption: { flexShrink: 1, paddingTop: 2 },
   fill: { flex: 1 },
   cell: { textAlign: 'right' },
 }));
