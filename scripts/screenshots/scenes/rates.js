@@ -49,6 +49,11 @@ const createDailyRateScene = (outcome, expectedKey) => ({
 
 export const SCENES = [
   { name: 'new-york', options: NEW_YORK_EXAMPLE, prepare: openRates },
+  {
+    name: 'incomplete-build',
+    options: { markets: [NEW_YORK_MARKET], build: { mode: 'direct' } },
+    prepare: openRates,
+  },
   { name: 'uk', options: UK_EXAMPLE, prepare: openRates },
   {
     name: 'control-state',
@@ -128,6 +133,18 @@ export const SCENES = [
     async prepare(driver) {
       await createCheckScene('newer', 'updated').prepare(driver);
       await driver.openTab('Build');
+      await driver.page
+        .getByText(driver.t('rates.change.title'))
+        .scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'stand-in-panel',
+    options: UK_EXAMPLE,
+    async prepare({ page, pressControl, selectOption }) {
+      await page.goto(page.url().replace('panel=hidden', ''));
+      await pressControl('Open stand-ins');
+      await selectOption('Newer version');
     },
   },
   createDailyRateScene('valid', 'exchangeRates.sources.ecb'),
