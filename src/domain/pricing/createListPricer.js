@@ -5,7 +5,6 @@ import { checkPrice, validateBuild } from './builds/validateBuild';
 import { createError } from './checkNumber';
 import { compileCells, listGuardOutputs } from './model/compileCells';
 import { prepareModel } from './model/prepareModel';
-import { listResultBadges } from './result/badges';
 
 /** Returns the build for one row of a list. Fields that the row lacks come from `template`. */
 export function createRowBuild(template, row) {
@@ -23,12 +22,32 @@ export function createRowBuild(template, row) {
   };
 }
 
-const getProfileKey = row =>
-  `${row.units}|${row.sizeMl}|${row.abv}|${row.priceUnit}|${row.category}|${row.productType}|${row.originCountry}`;
+const PROFILE_FIELDS = [
+  'priceUnit',
+  'category',
+  'productType',
+  'originCountry',
+  'units',
+  'sizeMl',
+  'abv',
+];
+
+const createProfileNode = () => ({ children: new Map(), priceProfile: null });
+
+/** Walks a trie with one level for each profile field, which is faster than joining a string key. */
+function getProfileNode(root, row) {
+  let node = root;
+  for (let index = 0; index < PROFILE_FIELDS.length; index += 1) {
+    const key = row[PROFILE_FIELDS[index]];
+    const { children } = node;
+    node = children.get(key) ?? children.set(key, createProfileNode()).get(key);
+  }
+  return node;
+}
 
 /** Returns a function from a valid price to the result, for goods like `input.build`. */
 function compileProfile(input) {
-  const { model, errors } = prepareModel(input);
+  const { model, badges, errors } = prepareModel(input);
   if (errors) {
     return () => ({ ok: false, errors });
   }
@@ -48,7 +67,7 @@ function compileProfile(input) {
     variableCell: model.cellList.findCell('price'),
     build: input.build,
   });
-  const badge = listResultBadges(model.plan, input)[0] ?? null;
+  const badge = badges[0] ?? null;
   const controlState = model.plan.control?.hasFormula
     ? input.market.state
     : null;
@@ -83,7 +102,7 @@ function compileProfile(input) {
  * rate selection and one compiled chain.
  */
 export function createListPricer(input) {
-  const pricersByProfile = new Map();
+  const profiles = createProfileNode();
   return row => {
     if (checkPrice(row.price)) {
       return {
@@ -91,15 +110,11 @@ export function createListPricer(input) {
         errors: validateBuild(createRowBuild(input.build, row), input.market),
       };
     }
-    const key = getProfileKey(row);
-    let priceProfile = pricersByProfile.get(key);
-    if (!priceProfile) {
-      priceProfile = compileProfile({
-        ...input,
-        build: createRowBuild(input.build, row),
-      });
-      pricersByProfile.set(key, priceProfile);
-    }
-    return priceProfile(row.price);
+    const node = getProfileNode(profiles, row);
+    node.priceProfile ??= compileProfile({
+      ...input,
+      build: createRowBuild(input.build, row),
+    });
+    return node.priceProfile(row.price);
   };
 }

@@ -4,7 +4,6 @@ import { createTextReader } from './arithmetic/lines';
 import { mapTerms } from './model/cells';
 import { compileCells } from './model/compileCells';
 import { evaluateBuild } from './priceBuild';
-import { listResultBadges } from './result/badges';
 import { createTextGetter } from './result/listSteps';
 import {
   describeRateScope,
@@ -72,7 +71,7 @@ function createValueGetter({ cellList }, build) {
 
 /** Returns the labelled cells of a build, whose formulas come from the operations that price it. */
 export function createSpreadsheetModel(input, text) {
-  const { model, getValue, errors } = evaluateBuild(input);
+  const { model, badges, getValue, errors } = evaluateBuild(input);
   if (errors) {
     return { ok: false, errors };
   }
@@ -83,7 +82,7 @@ export function createSpreadsheetModel(input, text) {
   return {
     ok: true,
     currency: input.market.currency,
-    badge: listResultBadges(model.plan, input)[0] ?? null,
+    badge: badges[0] ?? null,
     fixedBands: Array.from(
       new Set(
         officialRateCells.map(

@@ -3,7 +3,6 @@ import { decimalArithmetic } from './arithmetic/decimalArithmetic';
 import { createError } from './checkNumber';
 import { createEvaluator } from './model/cells';
 import { prepareModel } from './model/prepareModel';
-import { listResultBadges } from './result/badges';
 import { createBreakdown } from './result/createBreakdown';
 import { describeSale, listTiers } from './result/describeSale';
 import { listNotices } from './result/listNotices';
@@ -12,9 +11,9 @@ import { priceCheckout } from './result/priceCheckout';
 import { priceDeals } from './result/priceDeals';
 import { priceGlass } from './result/priceGlass';
 
-/** Returns `{ model, getValue }` for a build that has a price, and otherwise `{ errors }`. */
+/** Returns `{ model, badges, getValue }` for a build that has a price, and otherwise `{ errors }`. */
 export function evaluateBuild(input) {
-  const { model, errors } = prepareModel(input);
+  const { model, badges, errors } = prepareModel(input);
   if (errors) {
     return { errors };
   }
@@ -24,7 +23,7 @@ export function evaluateBuild(input) {
   );
   return failedGuard
     ? { errors: [createError(failedGuard.field, 'negativeSubtotal')] }
-    : { model, getValue };
+    : { model, badges, getValue };
 }
 
 function describeSalesTax({ vat, gst }) {
@@ -36,7 +35,7 @@ function describeSalesTax({ vat, gst }) {
 
 /** Prices `{ build, market, rateSet, date }`. docs/pricing-rules.md defines the calculation. */
 export function priceBuild(input) {
-  const { model, getValue, errors } = evaluateBuild(input);
+  const { model, badges, getValue, errors } = evaluateBuild(input);
   if (errors) {
     return { ok: false, errors };
   }
@@ -50,7 +49,6 @@ export function priceBuild(input) {
   };
   const sale = isRetail ? tiers[0] : list;
   const price = getValue((isRetail ? model.tiers[0] : model.list).price);
-  const badges = listResultBadges(plan, input);
   return {
     ok: true,
     currency: market.currency,

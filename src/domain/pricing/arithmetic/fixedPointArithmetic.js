@@ -1,18 +1,19 @@
 import { memoizeParser } from './memoizeParser';
 
 const DECIMAL_PLACES = 24;
-const ZEROS = '0'.repeat(DECIMAL_PLACES);
+
+// SCALES[n] scales an integer that has n decimal places.
+const SCALES = Array.from({ length: DECIMAL_PLACES + 1 }, (_, places) =>
+  BigInt(`1${'0'.repeat(DECIMAL_PLACES - places)}`),
+);
 
 function parse(text) {
   const pointIndex = text.indexOf('.');
   if (pointIndex === -1) {
-    return BigInt(text + ZEROS);
+    return BigInt(text) * SCALES[0];
   }
-  const fraction = (text.slice(pointIndex + 1) + ZEROS).slice(
-    0,
-    DECIMAL_PLACES,
-  );
-  return BigInt(text.slice(0, pointIndex) + fraction);
+  const fraction = text.slice(pointIndex + 1, pointIndex + 1 + DECIMAL_PLACES);
+  return BigInt(text.slice(0, pointIndex) + fraction) * SCALES[fraction.length];
 }
 
 export const ZERO = parse('0');

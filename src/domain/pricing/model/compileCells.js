@@ -24,12 +24,17 @@ function compile({ outputs, variableCell, build }, { assumesLargeVariable }) {
   return program;
 }
 
+// Runs once for each row of a list, so it uses loops in place of callbacks.
 function runProgram({ instructions, readers }, variable) {
   const registers = [variable];
   for (let index = 0; index < instructions.length; index += 1) {
     registers.push(instructions[index](registers));
   }
-  return readers.map(read => read(registers));
+  const results = [];
+  for (let index = 0; index < readers.length; index += 1) {
+    results[index] = readers[index](registers);
+  }
+  return results;
 }
 
 /**

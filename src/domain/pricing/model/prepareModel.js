@@ -2,6 +2,7 @@ import { getBandKey } from '../../rates';
 import { validateBuild } from '../builds/validateBuild';
 import { validateMarket } from '../markets/validateMarket';
 import { createPlan } from '../plan/createPlan';
+import { listResultBadges } from '../result/badges';
 import { hasFxBuffer, listDiscounts } from './addCostSteps';
 import { createModel } from './createModel';
 
@@ -43,10 +44,12 @@ function createPreparedModel(input) {
   const failedPlan = [model.plan, model.store.plan, model.restaurant.plan].find(
     plan => plan.errors.length > 0,
   );
-  return failedPlan ? { errors: failedPlan.errors } : { model };
+  return failedPlan
+    ? { errors: failedPlan.errors }
+    : { model, badges: listResultBadges(model.plan, input) };
 }
 
-/** Validates the input and selects its rates. Returns `{ model }` or `{ errors }`. */
+/** Validates the input and selects its rates. Returns `{ model, badges }` or `{ errors }`. */
 export function prepareModel(input) {
   const { errors, preparedByShape } = getMarketCache(input);
   const fieldErrors = validateBuild(input.build, input.market).concat(errors);
