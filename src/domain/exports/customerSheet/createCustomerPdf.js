@@ -20,9 +20,9 @@ import {
   listDetails,
 } from './describeCustomerSheet';
 
-const MIN_NAME_WIDTH = 200;
-const MIN_PRICE_WIDTH = 76;
-const MIN_COLUMN_WIDTH = 56;
+const MIN_NAME_WIDTH = 180;
+const MIN_PRICE_WIDTH = 68;
+const MIN_COLUMN_WIDTH = 48;
 const DETAIL_COLUMN_COUNT = 4;
 const NO_PRICE = '–';
 
@@ -55,20 +55,20 @@ function createRowGroup(product, sheet, text) {
 
 function createColumns({ priceLabels }, rowGroups, { t }) {
   const otherColumns = [
-    { label: t('product.pack'), width: MIN_COLUMN_WIDTH },
+    { label: t('product.pack'), minWidth: MIN_COLUMN_WIDTH },
     {
       label: t('documents.customer.abv'),
-      width: MIN_COLUMN_WIDTH,
+      minWidth: MIN_COLUMN_WIDTH,
       isNumeric: true,
     },
     ...priceLabels.map(label => ({
       label,
-      width: MIN_PRICE_WIDTH,
+      minWidth: MIN_PRICE_WIDTH,
       isNumeric: true,
     })),
   ].map((column, index) => {
     const texts = rowGroups.map(([productRow]) => productRow[index + 1].text);
-    return { ...column, width: fitColumnWidth(texts, column.width) };
+    return { ...column, width: fitColumnWidth({ ...column, texts }) };
   });
   return [{ label: t('build.product') }, ...otherColumns];
 }

@@ -4,14 +4,22 @@ import { CELL_PADDING, FONTS, HEADING_HEIGHT } from './styles';
 
 const HORIZONTAL_INSET = 2 * CELL_PADDING.horizontal;
 const RULE_HEIGHT = 1;
+// A wider word in a header breaks, and does not widen its column.
+const MAX_WORD_WIDTH = 96;
 
-/** Returns a column width that fits each of `texts` on one line. */
-export function fitColumnWidth(texts, minWidth) {
-  const longestText = texts.reduce(
+const findLongest = texts =>
+  texts.reduce(
     (longest, text) => (text.length > longest.length ? text : longest),
     '',
   );
-  const width = estimateTextWidth(longestText, FONTS.body.size);
+
+/** Returns a column width that fits each of `texts` on one line, and each word of `label`. */
+export function fitColumnWidth({ label, texts, minWidth }) {
+  const longestWord = findLongest(label.toUpperCase().split(' '));
+  const width = Math.max(
+    estimateTextWidth(findLongest(texts), FONTS.body.size),
+    Math.min(estimateTextWidth(longestWord, FONTS.detail.size), MAX_WORD_WIDTH),
+  );
   return Math.max(minWidth, Math.ceil(width) + HORIZONTAL_INSET);
 }
 

@@ -1,4 +1,6 @@
 import { strFromU8, strToU8, unzipSync } from 'fflate';
+// Metro's inline requires evaluate this large module on first use.
+import { utils, write } from 'xlsx';
 import { applySheetView } from './applySheetView';
 import { applyStyles } from './applyStyles';
 import { getColumnName } from './cells';
@@ -41,8 +43,6 @@ function createWorksheet({ rows, columnWidths }) {
  * columnWidths, frozen: { rowCount, columnCount } }`, with cells from cells.js.
  */
 export async function writeWorkbook(sheets, reportProgress) {
-  // SheetJS is large, so it is evaluated on first use.
-  const { utils, write } = await import('xlsx');
   const workbook = utils.book_new();
   for (const sheet of sheets) {
     utils.book_append_sheet(workbook, createWorksheet(sheet), sheet.name);

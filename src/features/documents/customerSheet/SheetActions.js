@@ -12,6 +12,7 @@ import { ButtonPair } from '../ButtonPair';
 import { ExportProgressSheet } from '../ExportProgressSheet';
 import { useExport } from '../useExport';
 import { useExportActionFactory } from '../useExportActionFactory';
+import { summarizeWarnings } from './sheetWarnings';
 
 /** The footer of the customer sheet screen, which previews and sends the sheet. */
 export function SheetActions({ form }) {
@@ -76,6 +77,7 @@ export function SheetActions({ form }) {
       <ActionSheet
         isOpen={isChoosingFormat}
         title={t('documents.sheet.sendAs')}
+        subtitle={isChoosingFormat && summarizeWarnings(form, text)}
         actions={formatActions}
         onClose={() => setIsChoosingFormat(false)}
       />

@@ -1,19 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components';
+import { isPricedAtCost } from './sheetWarnings';
 import { UnpricedNotice } from './UnpricedNotice';
-
-const MARGIN_KINDS = ['margin', 'markup'];
-
-/** Returns true when a case price is the user's own landed cost. */
-function isPricedAtCost(market, pricedProducts) {
-  const hasMargin = market.steps.some(
-    step => MARGIN_KINDS.includes(step.kind) && Number(step.value) > 0,
-  );
-  return (
-    !hasMargin &&
-    pricedProducts.some(({ result }) => result.ok && !result.controlState)
-  );
-}
 
 /** What the user should know before the sheet goes to a customer. */
 export function SheetNotices({ form }) {

@@ -12,6 +12,7 @@ import { getProductName } from '../../../domain/exports';
 import { useTextContext } from '../../../i18n';
 import { useExchangeRateFetch } from '../../exchangeRates/useExchangeRateFetch';
 import { describeMissingPrice } from '../../markets/describeMarket';
+import { describeUnpricedCount } from './sheetWarnings';
 
 const MAX_LISTED_COUNT = 30;
 
@@ -78,7 +79,8 @@ function UnpricedList({ products, market }) {
 export function UnpricedNotice({
   form: { pricedProducts, market, selection },
 }) {
-  const { t, format } = useTextContext();
+  const text = useTextContext();
+  const { t } = text;
   const [isOpen, setIsOpen] = useState(false);
   const products = useMemo(
     () => pricedProducts.filter(({ result }) => !result.ok),
@@ -87,11 +89,7 @@ export function UnpricedNotice({
   if (products.length === 0) {
     return null;
   }
-  const count = products.length;
-  const title = t('documents.sheet.unpriced', {
-    count,
-    total: format.formatNumber(count),
-  });
+  const title = describeUnpricedCount(products.length, text);
   const pairs = isOpen ? listMissingPairs(products, market) : [];
 
   function removeProducts() {
