@@ -101,7 +101,7 @@ describe('with distinctive costs in the build, history and a price list', () => 
         seed,
       });
       await openCustomerSheet();
-      await selectAll(/History.*selected/s);
+      await selectAll('History');
       await selectAll(/Zanzibar offer/);
       await sendAs(formatName);
 

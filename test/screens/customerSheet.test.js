@@ -107,13 +107,13 @@ test('reprices the products in another market', async () => {
 
 test('has a column for each chosen price', async () => {
   const services = await openSheet({ markets: [TIERED_MARKET] });
-  await toggleCheckbox('Shelf · Independent');
+  await toggleCheckbox('Shelf (Independent)');
   await toggleCheckbox('Wine list');
   const [headers] = await exportRows(services);
   expect(headers.slice(4, -1)).toEqual([
     'Case',
     'Bottle',
-    'Shelf · Chain',
+    'Shelf (Chain)',
     'Wine list',
   ]);
 });

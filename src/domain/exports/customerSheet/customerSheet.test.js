@@ -54,7 +54,7 @@ test('a product has only the allow-listed fields', () => {
 
 test('has a column for the chosen tiers only', () => {
   const sheet = createSheet({ tierIds: [TIERED_MARKET.gpTiers[1].id] });
-  expect(sheet.priceLabels).toEqual(['Case', 'Bottle', 'Shelf · Chain']);
+  expect(sheet.priceLabels).toEqual(['Case', 'Bottle', 'Shelf (Chain)']);
   expect(sheet.products[0].prices[2]).toBe('22.25');
 });
 

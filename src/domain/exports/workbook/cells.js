@@ -2,7 +2,7 @@
 import { isNumberCell } from '../table';
 
 const ALPHABET_LENGTH = 26;
-const DIGIT_FORMATS = { money: '#,##0.00', rate: '#,##0.00####' };
+const DIGIT_FORMATS = { money: '#,##0.00', rate: '0.00####' };
 
 function getNumberFormat({ valueType, currency }, format) {
   if (valueType === 'percent') {
