@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import {
+  Button,
+  DecimalInput,
+  InputRow,
+  LabeledInput,
+  Notice,
+  OriginInput,
+  PackInput,
+  Sheet,
+} from '../../../components';
+import { correctRow, isValidRow } from '../../../domain/priceList';
+import { useTextContext } from '../../../i18n';
+import {
+  describePackError,
+  describeRowErrors,
+  describeValueError,
+} from './describeRowErrors';
+import { PriceUnitControl } from './PriceUnitControl';
+import { ProductTypeInput } from './ProductTypeInput';
+
+function RowForm({ row, currency, onSave }) {
+  const text = useTextContext();
+  const { t } = text;
+  const [changes, setChanges] = useState({});
+  const draft = { ...row, ...changes };
+  const update = fields => setChanges(previous => ({ ...previous, ...fields }));
+  const bindField = field => ({
+    value: draft[field],
+    onChange: value => update({ [field]: value }),
+  });
+  const hasName = draft.name.trim() !== '';
+
+  return (
+    <>
+      {!isValidRow(row) && (
+        <Notice
+          tone="warning"
+          title={describeRowErrors(row, text)}
+          message={row.sourceText}
+        />
+      )}
+      <LabeledInput
+        label={t('build.productName')}
+        error={hasName ? undefined : t('priceLists.rowErrors.name.missing')}
+        {...bindField('name')}
+      />
+      <InputRow weights={[3, 2]}>
+        <PackInput
+          units={draft.units}
+          sizeMl={draft.sizeMl}
+          error={describePackError(draft, text)}
+          onChange={update}
+        />
+        <DecimalInput
+          label={t('build.abv')}
+          suffix="%"
+          error={describeValueError('abv', draft.abv, text)}
+          {...bindField('abv')}
+        />
+      </InputRow>
+      <DecimalInput
+        label={t('priceLists.columns.cost')}
+        currency={currency}
+        error={describeValueError('price', draft.price, text)}
+        {...bindField('price')}
+      />
+      <PriceUnitControl {...bindField('priceUnit')} />
+      <InputRow>
+        <ProductTypeInput {...bindField('productType')} />
+        <OriginInput {...bindField('originCountry')} />
+      </InputRow>
+      <Button
+        label={t('priceLists.saveRow')}
+        isDisabled={!hasName || !isValidRow(correctRow(row, changes))}
+        onPress={() => onSave(changes)}
+      />
+    </>
+  );
+}
+
+/** Edits `row` while it is not null. `onSave(row, changes)` receives changes that make it valid. */
+export function RowEditorSheet({ row, currency, onSave, onClose }) {
+  const { t } = useTextContext();
+  return (
+    <Sheet
+      isOpen={row !== null}
+      title={t('priceLists.rowNumber', { number: row?.rowNumber })}
+      onClose={onClose}
+    >
+      <RowForm
+        row={row}
+        currency={currency}
+        onSave={changes => {
+          onClose();
+          onSave(row, changes);
+        }}
+      />
+    </Sheet>
+  );
+}

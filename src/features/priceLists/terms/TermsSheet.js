@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  LabeledInput,
+  SegmentedControl,
+  Sheet,
+} from '../../../components';
+import { TermsForm } from './TermsForm';
+
+const OUTLETS = ['retail', 'list'];
+export const MAX_LIST_NAME_LENGTH = 80;
+
+function ListSettingsForm({ list, market, terms: savedTerms, onSave }) {
+  const { t } = useTranslation();
+  const [name, setName] = useState(list.name);
+  const [terms, setTerms] = useState(savedTerms);
+
+  function save() {
+    onSave({ name: name.trim() || list.name, marketId: market.id, terms });
+  }
+
+  return (
+    <>
+      <LabeledInput
+        label={t('priceLists.listName')}
+        maxLength={MAX_LIST_NAME_LENGTH}
+        value={name}
+        onChange={setName}
+      />
+      <SegmentedControl
+        label={t('build.outlet')}
+        options={OUTLETS.map(value => ({
+          value,
+          label: t(`product.outlet.${value}`),
+        }))}
+        value={terms.outlet}
+        onChange={outlet => setTerms({ ...terms, outlet })}
+      />
+      <TermsForm
+        terms={terms}
+        market={market}
+        needsOrigin={list.rows.some(row => row.originCountry === null)}
+        onEdit={setTerms}
+      />
+      <Button label={t('common.save')} onPress={save} />
+    </>
+  );
+}
+
+/** Edits the name and the terms of a saved list. `onSave` receives the changed list fields. */
+export function TermsSheet({ isOpen, onClose, onSave, ...formProps }) {
+  const { t } = useTranslation();
+  return (
+    <Sheet isOpen={isOpen} title={t('priceLists.terms.edit')} onClose={onClose}>
+      <ListSettingsForm
+        {...formProps}
+        onSave={fields => {
+          onClose();
+          onSave(fields);
+        }}
+      />
+    </Sheet>
+  );
+}

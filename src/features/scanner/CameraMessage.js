@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { Button, MessageView } from '../../components';
+import { useServices } from '../../stores/AppContext';
+
+/** Explains why there is no camera view, and offers the remedy if one exists. */
+export function CameraMessage({ camera }) {
+  const { t } = useTranslation();
+  const { links } = useServices();
+  const { status } = camera;
+  const remedy = {
+    denied: () => links.openSystemSettings(),
+    failed: camera.refreshStatus,
+    undetermined: camera.requestPermission,
+  }[status];
+
+  return (
+    <MessageView
+      icon={status === 'undetermined' ? 'line-scan' : 'camera-off-outline'}
+      title={t(`scanner.${status}.title`)}
+      message={t(`scanner.${status}.message`)}
+    >
+      {remedy && (
+        <Button label={t(`scanner.${status}.action`)} onPress={remedy} />
+      )}
+    </MessageView>
+  );
+}

@@ -1,0 +1,67 @@
+import { useEffect, useState } from 'react';
+import { findScannedPack } from '../../domain/priceList';
+import { useServices } from '../../stores/AppContext';
+
+const SCAN_INTERVAL_MS = 300;
+const MAX_CONSECUTIVE_FAILURES = 3;
+
+async function scanOnce(cameraView, { files, textReader }) {
+  const { uri } = await cameraView.capturePhoto();
+  try {
+    return findScannedPack(await textReader.readLines({ uri }));
+  } finally {
+    await files.deleteFile(uri);
+  }
+}
+
+/**
+ * Reads one photo after another while `isEnabled`, until one has a complete pack.
+ *
+ * @returns {{missCount: number, sizeMl: ?number}} `sizeMl` is the last size seen without a count.
+ */
+export function useContinuousScan({ cameraRef, isEnabled, onPack, onError }) {
+  const services = useServices();
+  const [progress, setProgress] = useState({ missCount: 0, sizeMl: null });
+
+  useEffect(() => {
+    if (!isEnabled) {
+      return undefined;
+    }
+    let isStopped = false;
+    let failureCount = 0;
+    let timer;
+
+    async function scan() {
+      let pack = null;
+      try {
+        pack = await scanOnce(cameraRef.current, services);
+        failureCount = 0;
+      } catch {
+        // A capture can fail once while the camera refocuses.
+        failureCount += 1;
+      }
+      if (isStopped) {
+        return;
+      }
+      if (failureCount === MAX_CONSECUTIVE_FAILURES) {
+        onError();
+      } else if (pack?.units) {
+        onPack(pack);
+      } else {
+        setProgress(({ missCount, sizeMl }) => ({
+          missCount: missCount + 1,
+          sizeMl: pack?.sizeMl ?? sizeMl,
+        }));
+        timer = setTimeout(scan, SCAN_INTERVAL_MS);
+      }
+    }
+
+    scan();
+    return () => {
+      isStopped = true;
+      clearTimeout(timer);
+    };
+  }, [cameraRef, isEnabled, onError, onPack, services]);
+
+  return progress;
+}
