@@ -39,7 +39,9 @@ const inState = (state, fields) => ({
 
 const openMarkets = app => app.openTab('Markets');
 const openSelector = app =>
-  app.pressControl(new RegExp(app.t('build.changeMarket', { market: '' })));
+  app.pressControl(
+    new RegExp(app.t('build.changeMarket', { title: '.*', subtitle: '.*' })),
+  );
 
 async function openEditor(app) {
   await openSelector(app);
