@@ -12,17 +12,17 @@ import { spacing, useLayout } from '../theme';
 export function WelcomeScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isWide } = useLayout();
+  const { isWide, isDesktop } = useLayout();
   const form = useNewMarketForm();
+  // The desktop's side column already shows the app's name and mark.
+  const header = isDesktop
+    ? { title: t('welcome.title'), subtitle: t('app.subtitle') }
+    : { titleContent: <WelcomeTitle /> };
   const startButton = (
     <Button label={t('welcome.start')} onPress={form.submitForm} />
   );
   return (
-    <Screen
-      isFullWidth
-      titleContent={<WelcomeTitle />}
-      footer={!isWide && startButton}
-    >
+    <Screen isFullWidth {...header} footer={!isWide && startButton}>
       <View style={isWide ? styles.columns : styles.stack}>
         <WelcomeHero />
         <View style={[styles.stack, isWide && styles.formColumn]}>

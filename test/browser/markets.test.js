@@ -21,3 +21,24 @@ test('dragging a handle reorders the markets', async () => {
     .evaluateAll(handles => handles.map(handle => handle.ariaLabel));
   expect(labels).toEqual(['Reorder Leeds', 'Reorder York', 'Reorder London']);
 });
+
+test('editing another market from the side column keeps an unsaved edit', async () => {
+  const app = await openApp({
+    viewport: 'desktop',
+    isPro: true,
+    markets: ['London', 'Leeds'].map(name => ({ country: 'UK', name })),
+  });
+  async function openEditor(name) {
+    await app
+      .getControl(new RegExp(`^${name}`), 'radio')
+      .click({ button: 'right' });
+    await app.pressControl('Edit', 'menuitem');
+  }
+  await openEditor('London');
+  await app.enterText('Name', 'York');
+
+  await openEditor('Leeds');
+  await app.pressControl('Back');
+
+  expect(await app.getControl('Name', 'textbox').inputValue()).toBe('York');
+});

@@ -37,6 +37,8 @@ export function JurisdictionInputs({
   state,
   countryError,
   stateError,
+  stateHint,
+  CountrySheetComponent,
   onChange,
 }) {
   const { t } = useTextContext();
@@ -51,6 +53,7 @@ export function JurisdictionInputs({
       options={countryOptions}
       value={country}
       error={countryError}
+      SheetComponent={CountrySheetComponent}
       onChange={value => onChange({ country: value, state: null })}
     />
   );
@@ -79,6 +82,7 @@ export function JurisdictionInputs({
           options={listStateOptions(t)}
           value={state}
           error={stateError}
+          hint={stateHint}
           onChange={changeState}
         />
       )}

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import {
   AppText,
-  Badge,
   ContextMenu,
   Icon,
   RateBadge,
@@ -10,6 +9,7 @@ import {
 import { useTextContext } from '../../i18n';
 import { useAppStore } from '../../stores/AppContext';
 import { createStylesHook, spacing, useLayout } from '../../theme';
+import { ProBadge } from '../pro';
 import { describeMarketPrice } from './describeMarket';
 import { useMarketActions } from './useMarketActions';
 
@@ -37,13 +37,17 @@ function MarketPrices({ result, outlet }) {
 
   if (!isWide) {
     return (
-      <AppText variant="figure" style={styles.price}>
-        {outletPrice}
-      </AppText>
+      <View style={styles.compactColumn}>
+        <AppText variant="figure" style={styles.price}>
+          {outletPrice}
+        </AppText>
+        <RateBadge badge={result.badge} />
+      </View>
     );
   }
   return (
     <>
+      <RateBadge badge={result.badge} />
       <PriceColumn label={t('common.case')} price={casePrice} />
       <PriceColumn label={t('common.bottle')} price={bottlePrice} />
       <PriceColumn
@@ -94,20 +98,11 @@ export function MarketRow({ row, hasDivider, handle }) {
               >
                 {name}
               </AppText>
-              <View style={styles.captionLine}>
-                <AppText
-                  variant="caption"
-                  color="secondaryText"
-                  style={styles.caption}
-                >
-                  {caption}
-                </AppText>
-                <RateBadge badge={result.badge} />
-                {result.needsPro && (
-                  <Badge tone="accent" label={t('pro.badge')} />
-                )}
-              </View>
+              <AppText variant="caption" color="secondaryText">
+                {caption}
+              </AppText>
             </View>
+            {result.needsPro && <ProBadge />}
             {result.ok && (
               <MarketPrices result={result} outlet={build.outlet} />
             )}
@@ -137,16 +132,9 @@ const useStyles = createStylesHook(colors => ({
     columnGap: spacing.sm,
     paddingVertical: spacing.md,
   },
-  body: { flexGrow: 1, flexBasis: 130, gap: 2 },
-  captionLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 6,
-    rowGap: 2,
-  },
+  body: { flexGrow: 1, flexBasis: 110, gap: 2 },
   chevron: { marginRight: 10 },
-  caption: { flexShrink: 1 },
-  price: { fontSize: 17 },
+  price: { fontSize: 16 },
+  compactColumn: { alignItems: 'flex-end', gap: 2 },
   column: { alignItems: 'flex-end', gap: 2, minWidth: 104 },
 }));

@@ -1,15 +1,6 @@
 import { describeTier, getMarketName } from '../../domain/pricing';
 import { describeNoPrice } from '../build/describeNoPrice';
 
-/** Returns "USD · 33% GP", or "USD · 3×" when `outlet` is 'list'. */
-export function describeMarketTerms(market, outlet, text) {
-  const terms =
-    outlet === 'list'
-      ? `${text.format.formatNumber(market.onPremMultiple)}×`
-      : describeTier({ ...market.gpTiers[0], name: '' }, text);
-  return `${market.currency} · ${terms}`;
-}
-
 /** Returns the one-line reason why `build` has no price in `market`. */
 export function describeMissingPrice({ market, build, result }, text) {
   const lacksExchangeRate = result.errors[0]?.field === 'fxRate';
@@ -21,14 +12,19 @@ export function describeMissingPrice({ market, build, result }, text) {
     : describeNoPrice(result, text);
 }
 
+/** Returns "33% GP", or "3×" for a priced wine list. */
+function describeTerms({ market, build, result }, text) {
+  if (result.ok && build.outlet === 'list') {
+    return `${text.format.formatNumber(result.list.multiple)}×`;
+  }
+  const [tier] = result.ok ? result.tiers : market.gpTiers;
+  return describeTier({ ...tier, name: '' }, text);
+}
+
 function describeCaption(row, text) {
   const { market, build, result } = row;
-  if (result.ok && build.outlet === 'retail') {
-    const tier = describeTier({ ...result.tiers[0], name: '' }, text);
-    return `${market.currency} · ${tier}`;
-  }
   return result.ok || build.price === null
-    ? describeMarketTerms(market, build.outlet, text)
+    ? `${market.currency} · ${describeTerms(row, text)}`
     : describeMissingPrice(row, text);
 }
 

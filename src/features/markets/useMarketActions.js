@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { nanoid } from 'nanoid/non-secure';
 import { showTab, showToast } from '../../components';
 import { getMarketName } from '../../domain/pricing';
@@ -19,7 +19,10 @@ export function useMarketActions() {
   }
 
   function editMarket(market) {
-    navigation.navigate('MarketEditor', { marketId: market.id });
+    // `navigate` would reuse an open editor, and drop its unsaved changes.
+    navigation.dispatch(
+      StackActions.push('MarketEditor', { marketId: market.id }),
+    );
   }
 
   function compareMarkets() {

@@ -20,15 +20,16 @@ export function WaterfallIllustration({ height, hasLabels, style }) {
     <View aria-hidden style={[styles.chart, { gap: height / 20 }, style]}>
       {BARS.map(({ name, color, start, end }) => (
         <View key={name} style={styles.column}>
-          <View
-            style={{
-              height: (end - start) * height,
-              marginTop: (1 - end) * height,
-              marginBottom: start * height,
-              borderRadius: height / 20,
-              backgroundColor: colors[color],
-            }}
-          />
+          <View style={{ height }}>
+            <View
+              style={{
+                height: (end - start) * height,
+                marginTop: (1 - end) * height,
+                borderRadius: height / 20,
+                backgroundColor: colors[color],
+              }}
+            />
+          </View>
           {hasLabels && (
             <AppText
               variant="small"

@@ -1,7 +1,9 @@
+import { View } from 'react-native';
 import { Badge, ContextMenu, ListRow, RateBadge } from '../../../components';
 import { Decimal } from '../../../domain/numbers';
 import { describeStep } from '../../../domain/pricing';
 import { useTextContext } from '../../../i18n';
+import { createStylesHook } from '../../../theme';
 
 /** `resultSteps` are consecutive: a schedule's stacked rates give several. */
 function describeFigures(resultSteps, { format }) {
@@ -29,6 +31,7 @@ export function StepRow({
   onPress,
 }) {
   const text = useTextContext();
+  const styles = useStyles();
   const resultSteps = (result.steps ?? []).filter(
     ({ stepId }) => stepId === step.id,
   );
@@ -45,23 +48,44 @@ export function StepRow({
     return formulas.join(' + ') || text.t('marketEditor.notCharged');
   }
 
+  // The handle is outside the menu, whose long press would cancel a slow drag.
   return (
-    <ContextMenu actions={menuActions}>
-      <ListRow
-        title={label}
-        titleColor={error ? 'danger' : 'text'}
-        caption={error ?? getCaption()}
-        badge={
-          isRateMissing ? (
-            <Badge tone="danger" label={text.t('marketEditor.rateNeeded')} />
-          ) : (
-            <RateBadge badge={resultSteps.find(item => item.badge)?.badge} />
-          )
-        }
-        trailing={handle}
-        onPress={onPress}
-        {...describeFigures(resultSteps, text)}
-      />
-    </ContextMenu>
+    <View style={styles.row}>
+      <View style={styles.fill}>
+        <ContextMenu actions={menuActions}>
+          <ListRow
+            title={label}
+            titleColor={error ? 'danger' : 'text'}
+            caption={error ?? getCaption()}
+            badge={
+              isRateMissing ? (
+                <Badge
+                  tone="danger"
+                  label={text.t('marketEditor.rateNeeded')}
+                />
+              ) : (
+                <RateBadge
+                  badge={resultSteps.find(item => item.badge)?.badge}
+                />
+              )
+            }
+            hasDivider={false}
+            onPress={onPress}
+            {...describeFigures(resultSteps, text)}
+          />
+        </ContextMenu>
+      </View>
+      {handle}
+    </View>
   );
 }
+
+const useStyles = createStylesHook(colors => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  fill: { flex: 1 },
+}));
