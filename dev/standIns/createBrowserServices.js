@@ -21,6 +21,12 @@ export function createBrowserServices({
   const storage = createStorageStandIn({ controls, profile });
   const context = { controls, storage, ...hostOptions };
   return {
+    appearance: {
+      setAppearance(appearance) {
+        document.documentElement.style.colorScheme =
+          appearance === 'system' ? 'light dark' : appearance;
+      },
+    },
     billing: createBillingStandIn(context),
     clipboard: {
       copyText: text => navigator.clipboard.writeText(text),

@@ -1,3 +1,4 @@
+import { createAppearance } from './appearance';
 import { createClipboard } from './clipboard';
 import { createClock } from './clock';
 import { createDocumentsServices } from './documents';
@@ -12,6 +13,7 @@ import { createStorage } from './storage';
 /** Returns the real adapter of every device capability. */
 export function createServices() {
   return {
+    appearance: createAppearance(),
     clipboard: createClipboard(),
     clock: createClock(),
     links: createLinks(),

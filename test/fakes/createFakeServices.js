@@ -30,6 +30,7 @@ function createLocaleFake(language) {
 export function createFakeServices({ isPro, date, language = 'en' } = {}) {
   const listsFakes = createListsFakes();
   return {
+    appearance: { setAppearance: jest.fn() },
     billing: createBillingFake({ isPro }),
     clipboard: createClipboardFake(),
     clock: createClockFake(date),

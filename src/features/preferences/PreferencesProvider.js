@@ -1,8 +1,10 @@
+import { useEffect } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { LanguageProvider } from '../../i18n';
 import { useAppStore, useServices } from '../../stores/AppContext';
 import { getAvailableThemeId, ThemeProvider } from '../../theme';
 import { usePro } from '../pro';
+import { useDeviceLocale } from './useDeviceLocale';
 
 /** Applies the language, appearance and theme settings to `children`. */
 export function PreferencesProvider({ children }) {
@@ -13,14 +15,19 @@ export function PreferencesProvider({ children }) {
     state => state.settings.appearance,
   );
   const theme = useAppStore('settings', state => state.settings.theme);
+  const { language, ...separators } = useDeviceLocale();
   const { isPro } = usePro();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
 
+  useEffect(() => {
+    services.appearance.setAppearance(appearance);
+  }, [services, appearance]);
+
   return (
     <LanguageProvider
-      language={locale === 'system' ? services.locale.getLanguage() : locale}
-      {...services.locale.getNumberSeparators()}
+      language={locale === 'system' ? language : locale}
+      {...separators}
     >
       <ThemeProvider
         themeId={getAvailableThemeId(theme, isPro)}
