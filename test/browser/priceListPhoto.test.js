@@ -39,7 +39,7 @@ test('a photo of a printed list imports, with no request to another host', async
   await app.openTab('Lists');
   await app.pressControl('Import a price list');
   const fileChooser = page.waitForEvent('filechooser');
-  await app.pressControl('Choose a photo');
+  await app.pressControl(/^Choose a photo/);
   await (await fileChooser).setFiles(photo);
   await app.getControl('Preview the rows').click({ timeout: OCR_TIMEOUT_MS });
   await app.pressControl('Price 4 products');

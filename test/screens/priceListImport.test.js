@@ -33,7 +33,7 @@ async function openImport(options) {
 
 async function pickFile(files, lines) {
   files.queuePickedFile(createFile(lines));
-  await pressControl('Choose a file');
+  await pressControl(/^Choose a file/);
   await screen.findByText('Check the columns');
 }
 
@@ -77,7 +77,7 @@ describe('sources', () => {
     const { files, textReader } = await openImport();
     files.queuePickedPhoto();
     textReader.setLines(['Rioja Crianza 12x75cl £60.00']);
-    await pressControl('Take a photo');
+    await pressControl(/^Take a photo/);
     expect(await screen.findByText('Rioja Crianza 12x75cl')).toBeOnTheScreen();
     expect(files.listUris()).toEqual([]);
   });
@@ -85,7 +85,7 @@ describe('sources', () => {
   test('says so when a photo has no text', async () => {
     const { files } = await openImport();
     files.queuePickedPhoto();
-    await pressControl('Choose a photo');
+    await pressControl(/^Choose a photo/);
     expect(await screen.findByText(/No text was found/)).toBeOnTheScreen();
   });
 
@@ -96,7 +96,7 @@ describe('sources', () => {
       name: 'large.csv',
       bytes: new Uint8Array(MAX_FILE_BYTES + 1),
     });
-    await pressControl('Choose a file');
+    await pressControl(/^Choose a file/);
     expect(await screen.findByText(/larger than 10 MB/)).toBeOnTheScreen();
     expect(readBytes).not.toHaveBeenCalled();
   });
@@ -109,7 +109,7 @@ describe('sources', () => {
         resolveLines = resolve;
       });
     files.queuePickedPhoto();
-    await pressControl('Choose a photo');
+    await pressControl(/^Choose a photo/);
     await waitFor(() => expect(resolveLines).toBeDefined());
     await pressControl('Cancel');
     await act(async () =>

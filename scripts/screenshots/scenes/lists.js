@@ -43,7 +43,9 @@ const openImport = runSteps(openTab, press('priceLists.importList'));
 const importLines = lines =>
   runSteps(openImport, async app => {
     const fileChooser = app.page.waitForEvent('filechooser');
-    await app.pressControl(app.t('priceLists.import.sources.file.title'));
+    await app.pressControl(
+      new RegExp(`^${app.t('priceLists.import.sources.file.title')}`),
+    );
     await (
       await fileChooser
     ).setFiles({
@@ -61,9 +63,10 @@ const openPreview = runSteps(
 const openScanner = state => async app => {
   await app.page.context().grantPermissions(['camera']);
   await app.page.evaluate(permissionState => {
-    navigator.permissions.query = async () => ({ state: permissionState });
+    navigator.permissions.query = () =>
+      Promise.resolve({ state: permissionState });
     if (!permissionState) {
-      navigator.mediaDevices.enumerateDevices = async () => [];
+      navigator.mediaDevices.enumerateDevices = () => Promise.resolve([]);
     }
   }, state);
   await app.pressControl(app.t('build.scanPack'));

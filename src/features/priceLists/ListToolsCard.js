@@ -20,7 +20,7 @@ export function ListToolsCard() {
           key={feature}
           icon={PRO_FEATURE_ICONS[feature]}
           title={t(`priceLists.tools.${feature}.title`)}
-          aria-label={t(`priceLists.tools.${feature}.title`)}
+
           caption={t(`priceLists.tools.${feature}.caption`)}
           badge={!isPro && <ProBadge />}
           hasChevron

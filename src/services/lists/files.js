@@ -23,9 +23,13 @@ const PHOTO_OPTIONS = {
 function getFileTypes(kind) {
   // Android providers report an unknown extension, often .json, as a binary stream.
   const untyped = Platform.OS === 'android' ? ['application/octet-stream'] : [];
+  const tsv =
+    Platform.OS === 'android'
+      ? 'text/tab-separated-values'
+      : 'public.tab-separated-values-text';
   return kind === 'library'
     ? [types.json, ...untyped]
-    : [types.csv, types.plainText, types.xls, types.xlsx, untyped].flat();
+    : [types.csv, tsv, types.plainText, types.xls, types.xlsx, untyped].flat();
 }
 
 /** The file system module takes paths, and does not decode a URI's escapes. */

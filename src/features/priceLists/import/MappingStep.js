@@ -36,6 +36,7 @@ function CurrencyNotice({ draft: { mapping, supplier, terms }, market }) {
     !statedCurrency && !supplier && terms.buyCurrency === market.currency;
   return isAssumed ? (
     <Notice
+      tone="warning"
       message={t('priceLists.import.currencyAssumed', {
         currency: market.currency,
       })}

@@ -132,12 +132,14 @@ export function PreviewStep({ draft, market, preview, onEdit, onBack }) {
         )}
         {filter === 'all' && <DefaultsLegend rows={rows} terms={draft.terms} />}
       </RowTable>
-      <RowEditorSheet
-        row={editedRow}
-        currency={draft.terms.buyCurrency}
-        onSave={saveCorrection}
-        onClose={() => setEditedRow(null)}
-      />
+      {editedRow && (
+        <RowEditorSheet
+          row={editedRow}
+          currency={draft.terms.buyCurrency}
+          onSave={saveCorrection}
+          onClose={() => setEditedRow(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -51,7 +51,7 @@ export function SourceStep({
             key={key}
             icon={icon}
             title={t(`priceLists.import.sources.${key}.title`)}
-            aria-label={t(`priceLists.import.sources.${key}.title`)}
+
             caption={t(`priceLists.import.sources.${key}.caption`, limits)}
             hasChevron
             hasDivider={index > 0}

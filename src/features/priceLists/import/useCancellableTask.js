@@ -22,7 +22,7 @@ export function useCancellableTask() {
   }, []);
   useEffect(() => cancelTask, [cancelTask]);
 
-  const runTask = useCallback(async (work, onResult) => {
+  const runTask = useCallback((work, onResult) => {
     currentTaskId.current += 1;
     const taskId = currentTaskId.current;
     const isCancelled = () => currentTaskId.current !== taskId;
@@ -42,17 +42,20 @@ export function useCancellableTask() {
       }
     }
 
-    try {
-      const result = await work(reportProgress);
-      if (!isCancelled()) {
-        onResult(result);
-        setState({ task: null, error: null });
-      }
-    } catch (error) {
+    function finishTask(error) {
       if (!isCancelled()) {
         setState({ task: null, error });
       }
     }
+
+    work(reportProgress)
+      .then(result => {
+        if (!isCancelled()) {
+          onResult(result);
+        }
+        finishTask(null);
+      })
+      .catch(finishTask);
   }, []);
 
   return { ...state, runTask, cancelTask };

@@ -63,7 +63,7 @@ export function ListToolbar({
     <View style={[styles.row, styles.wrapping]}>
       <Button
         label={marketName}
-        aria-label={t('build.changeMarket', { market: marketName })}
+        aria-label={t('priceLists.changeMarket', { market: marketName })}
         icon="map-marker"
         variant="secondary"
         isCompact

@@ -117,20 +117,23 @@ export function PricedList({ list, market, terms, entries }) {
           onClose={() => setSelectedRow(null)}
         />
       )}
-      <RowEditorSheet
-        row={editedRow}
-        currency={terms.buyCurrency}
-        onSave={saveRow}
-        onClose={() => setEditedRow(null)}
-      />
-      <TermsSheet
-        isOpen={isEditingTerms}
-        list={list}
-        market={market}
-        terms={terms}
-        onSave={updateList}
-        onClose={() => setIsEditingTerms(false)}
-      />
+      {editedRow && (
+        <RowEditorSheet
+          row={editedRow}
+          currency={terms.buyCurrency}
+          onSave={saveRow}
+          onClose={() => setEditedRow(null)}
+        />
+      )}
+      {isEditingTerms && (
+        <TermsSheet
+          list={list}
+          market={market}
+          terms={terms}
+          onSave={updateList}
+          onClose={() => setIsEditingTerms(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -19,7 +19,8 @@ import {
 import { PriceUnitControl } from './PriceUnitControl';
 import { ProductTypeInput } from './ProductTypeInput';
 
-function RowForm({ row, currency, onSave }) {
+/** `onSave(row, changes)` receives changes that make the row valid. */
+export function RowEditorSheet({ row, currency, onSave, onClose }) {
   const text = useTextContext();
   const { t } = text;
   const [changes, setChanges] = useState({});
@@ -31,8 +32,24 @@ function RowForm({ row, currency, onSave }) {
   });
   const hasName = draft.name.trim() !== '';
 
+  function save() {
+    onClose();
+    onSave(row, changes);
+  }
+
   return (
-    <>
+    <Sheet
+      isOpen
+      title={t('priceLists.rowNumber', { number: row.rowNumber })}
+      footer={
+        <Button
+          label={t('priceLists.saveRow')}
+          isDisabled={!hasName || !isValidRow(correctRow(row, changes))}
+          onPress={save}
+        />
+      }
+      onClose={onClose}
+    >
       {!isValidRow(row) && (
         <Notice
           tone="warning"
@@ -70,32 +87,6 @@ function RowForm({ row, currency, onSave }) {
         <ProductTypeInput {...bindField('productType')} />
         <OriginInput {...bindField('originCountry')} />
       </InputRow>
-      <Button
-        label={t('priceLists.saveRow')}
-        isDisabled={!hasName || !isValidRow(correctRow(row, changes))}
-        onPress={() => onSave(changes)}
-      />
-    </>
-  );
-}
-
-/** Edits `row` while it is not null. `onSave(row, changes)` receives changes that make it valid. */
-export function RowEditorSheet({ row, currency, onSave, onClose }) {
-  const { t } = useTextContext();
-  return (
-    <Sheet
-      isOpen={row !== null}
-      title={t('priceLists.rowNumber', { number: row?.rowNumber })}
-      onClose={onClose}
-    >
-      <RowForm
-        row={row}
-        currency={currency}
-        onSave={changes => {
-          onClose();
-          onSave(row, changes);
-        }}
-      />
     </Sheet>
   );
 }

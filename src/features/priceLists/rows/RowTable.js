@@ -104,7 +104,11 @@ export function RowTable({
 }
 
 const useStyles = createStylesHook(colors => ({
-  introduction: { gap: spacing.sm, padding: spacing.md },
+  introduction: {
+    gap: spacing.sm,
+    padding: spacing.md,
+    backgroundColor: colors.card,
+  },
   tableHeader: {
     flexDirection: 'row',
     gap: spacing.sm,

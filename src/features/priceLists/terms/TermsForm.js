@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import {
+  AppText,
   CurrencyInput,
   DecimalInput,
   DiscountsInput,
@@ -109,11 +110,14 @@ export function TermsForm({ terms, market, needsOrigin, onEdit }) {
         value={terms.mode}
         onChange={mode => onEdit(current => setMode(current, mode))}
       />
+      <AppText variant="caption" color="secondaryText">
+        {t(`build.modeHints.${terms.mode}`)}
+      </AppText>
       <OriginInput
         label={t('priceLists.terms.origin')}
         value={terms.originCountry}
         error={needsOrigin ? getError('originCountry') : undefined}
-        hint={t(`build.modeHints.${terms.mode}`)}
+
         onChange={editWith(setOrigin)}
       />
       <InputRow>

@@ -11,17 +11,30 @@ import { TermsForm } from './TermsForm';
 const OUTLETS = ['retail', 'list'];
 export const MAX_LIST_NAME_LENGTH = 80;
 
-function ListSettingsForm({ list, market, terms: savedTerms, onSave }) {
+/** Edits the name and the terms of a saved list. `onSave` receives the changed list fields. */
+export function TermsSheet({
+  list,
+  market,
+  terms: savedTerms,
+  onSave,
+  onClose,
+}) {
   const { t } = useTranslation();
   const [name, setName] = useState(list.name);
   const [terms, setTerms] = useState(savedTerms);
 
   function save() {
+    onClose();
     onSave({ name: name.trim() || list.name, marketId: market.id, terms });
   }
 
   return (
-    <>
+    <Sheet
+      isOpen
+      title={t('priceLists.terms.edit')}
+      footer={<Button label={t('common.save')} onPress={save} />}
+      onClose={onClose}
+    >
       <LabeledInput
         label={t('priceLists.listName')}
         maxLength={MAX_LIST_NAME_LENGTH}
@@ -42,23 +55,6 @@ function ListSettingsForm({ list, market, terms: savedTerms, onSave }) {
         market={market}
         needsOrigin={list.rows.some(row => row.originCountry === null)}
         onEdit={setTerms}
-      />
-      <Button label={t('common.save')} onPress={save} />
-    </>
-  );
-}
-
-/** Edits the name and the terms of a saved list. `onSave` receives the changed list fields. */
-export function TermsSheet({ isOpen, onClose, onSave, ...formProps }) {
-  const { t } = useTranslation();
-  return (
-    <Sheet isOpen={isOpen} title={t('priceLists.terms.edit')} onClose={onClose}>
-      <ListSettingsForm
-        {...formProps}
-        onSave={fields => {
-          onClose();
-          onSave(fields);
-        }}
       />
     </Sheet>
   );
