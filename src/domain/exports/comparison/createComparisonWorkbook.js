@@ -17,7 +17,7 @@ import {
   PRICE_FIELDS,
 } from './describeComparison';
 
-const COLUMN_WIDTHS = [34, 12, 14, 14, 14, 14, 18, 16, 72];
+const COLUMN_WIDTHS = [34, 14, 16, 16, 16, 16, 20, 24, 72];
 const FIRST_PRICE_COLUMN = 2;
 const MAX_SHEET_NAME_LENGTH = 31;
 

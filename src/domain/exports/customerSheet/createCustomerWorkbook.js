@@ -1,4 +1,3 @@
-import { mapInChunks, scaleProgress } from '../chunks';
 import {
   convertTableCell,
   createHeaderRow,
@@ -13,7 +12,7 @@ import {
 } from './describeCustomerSheet';
 
 const NAME_WIDTH = 48;
-const COLUMN_WIDTH = 15;
+const COLUMN_WIDTH = 17;
 
 /** Resolves to a workbook of plain values, with no formula. */
 export async function createCustomerWorkbook(sheet, text, reportProgress) {
@@ -23,11 +22,6 @@ export async function createCustomerWorkbook(sheet, text, reportProgress) {
   const details = listDetails(sheet, text)
     .map(({ label, value }) => `${label}: ${value}`)
     .join('   ·   ');
-  const productRows = await mapInChunks(
-    rows,
-    row => row.map(cell => convertTableCell(cell, text.format)),
-    scaleProgress(reportProgress, 0, 0.3),
-  );
   const worksheet = {
     name: title,
     columnWidths: headers.map((_, index) =>
@@ -35,19 +29,17 @@ export async function createCustomerWorkbook(sheet, text, reportProgress) {
     ),
     rows: [
       [createTextCell(sheet.businessName || title, 'title')],
-      ...createParagraphRows([details, sheet.note]),
+      ...createParagraphRows([details, sheet.note, sheet.footnotes.join(' ')]),
       [],
       createHeaderRow(headers, isNumeric),
-      ...productRows,
-      [],
-      ...createParagraphRows(sheet.footnotes),
     ],
+    body: {
+      items: rows,
+      createRow: row => row.map(cell => convertTableCell(cell, text.format)),
+    },
   };
   return {
     ...describeCustomerFile(sheet, 'xlsx', text),
-    bytes: await writeWorkbook(
-      [worksheet],
-      scaleProgress(reportProgress, 0.3, 1),
-    ),
+    bytes: await writeWorkbook([worksheet], reportProgress),
   };
 }

@@ -1,5 +1,5 @@
 // A block is `{ html, height }`: content that stays on one page.
-import { renderText } from './escapeHtml';
+import { renderText } from './renderText';
 import { estimateTextHeight } from './measureText';
 import { BOX_PADDING, FONTS } from './styles';
 

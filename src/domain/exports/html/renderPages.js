@@ -1,4 +1,5 @@
-import { escapeHtml, renderText } from './escapeHtml';
+import { escapeMarkup } from '../escapeMarkup';
+import { renderText } from './renderText';
 import { BLOCK_GAP, FOOTER_HEIGHT, PAGE_MARGIN, renderStyles } from './styles';
 
 // Sizes in points.
@@ -81,7 +82,7 @@ export function renderPages({ title, footer, sections, pageSize }, text) {
   return `<!doctype html>
 <html lang="${text.format.language}"><head><meta charset="utf-8">
 <meta name="format-detection" content="telephone=no">
-<title>${escapeHtml(title)}</title>
+<title>${escapeMarkup(title)}</title>
 <style>${renderStyles({ pageSize, width, height })}</style></head>
 <body>${pagesHtml.join('\n')}</body></html>`;
 }

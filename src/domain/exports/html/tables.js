@@ -1,4 +1,5 @@
-import { escapeHtml, renderText } from './escapeHtml';
+import { escapeMarkup } from '../escapeMarkup';
+import { renderText } from './renderText';
 import { estimateTextHeight, estimateTextWidth } from './measureText';
 import { CELL_PADDING, FONTS, HEADING_HEIGHT } from './styles';
 
@@ -37,7 +38,7 @@ function renderCell({ text = '', detail, badge, isStrong, isMuted }, column) {
     .filter(Boolean)
     .join(' ');
   const badgeHtml = badge ? ` ${renderText('badge', badge, 'span')}` : '';
-  return `<td class="${className}">${escapeHtml(text)}${badgeHtml}${renderText('detail', detail)}</td>`;
+  return `<td class="${className}">${escapeMarkup(text)}${badgeHtml}${renderText('detail', detail)}</td>`;
 }
 
 function estimateCellHeight({ text = '', detail, badge }, { width }) {
@@ -66,7 +67,7 @@ function createRowGroup(rows, columns) {
 function createHead(title, columns) {
   const cells = columns.map(
     ({ label, width, isNumeric }) =>
-      `<th class="label${isNumeric ? ' numeric' : ''}" style="width: ${width}px">${escapeHtml(label)}</th>`,
+      `<th class="label${isNumeric ? ' numeric' : ''}" style="width: ${width}px">${escapeMarkup(label)}</th>`,
   );
   const labelHeights = columns.map(({ label, width }) =>
     estimateTextHeight(

@@ -39,7 +39,12 @@ export function createInputsSheet({ title, subtitle, models }, text) {
         cells.filter(isIncluded).map(cell => [getCellKey(cell), cell]),
       ),
     );
-    for (const [key, cell] of cellsByKey) {
+    // The bands of one tax stay together, in the order of first use.
+    const ids = [...cellsByKey.values()].map(cell => cell.id);
+    const entries = [...cellsByKey].sort(
+      ([, first], [, second]) => ids.indexOf(first.id) - ids.indexOf(second.id),
+    );
+    for (const [key, cell] of entries) {
       const rowNumber = rows.push([
         createTextCell(cell.label),
         createValueCell(cell, { style: 'input' }, format),
@@ -56,7 +61,7 @@ export function createInputsSheet({ title, subtitle, models }, text) {
     cell => cell.role === 'rate',
   );
   const fixedBands = new Set(models.flatMap(model => model.fixedBands));
-  rows.push(...createFixedBandRows([...fixedBands], text));
+  rows.push(...createFixedBandRows([...fixedBands].sort(), text));
   return {
     sheet: { name, rows, columnWidths: COLUMN_WIDTHS },
     getAddress: cell => addresses.get(getCellKey(cell)),

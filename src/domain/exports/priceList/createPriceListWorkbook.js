@@ -14,8 +14,7 @@ import { compileRowWriter, indexColumns, listColumns } from './listLayout';
 
 const NAME_WIDTH = 48;
 const NOTE_WIDTH = 32;
-const NUMBER_WIDTH = 15;
-const FIRST_PRODUCT_ROW_NUMBER = 2;
+const NUMBER_WIDTH = 17;
 
 const getProfileKey = row =>
   `${row.units}|${row.sizeMl}|${row.abv}|${row.priceUnit}|${row.category}|${row.productType}|${row.originCountry}`;
@@ -83,7 +82,7 @@ export async function createPriceListWorkbook(
   const products = await createProducts(
     pricedList,
     text,
-    scaleProgress(reportProgress, 0, 0.15),
+    scaleProgress(reportProgress, 0, 0.1),
   );
   const models = [...new Set(products.flatMap(({ model }) => model || []))];
   const inputs = createInputsSheet(
@@ -112,35 +111,28 @@ export async function createPriceListWorkbook(
     return rowWriters.get(model);
   }
 
-  function createRow({ name, note, price, model }, index) {
+  function createRow({ name, note, price, model }, rowNumber) {
     const row = [createTextCell(name)];
     row[noteIndex] = createTextCell(note, 'note');
     if (model) {
-      getRowWriter(model)(row, FIRST_PRODUCT_ROW_NUMBER + index, price);
+      getRowWriter(model)(row, rowNumber, price);
     }
     return row;
   }
-  const productRows = await mapInChunks(
-    products,
-    createRow,
-    scaleProgress(reportProgress, 0.15, 0.4),
-  );
 
   const textWidths = { 0: NAME_WIDTH, [noteIndex]: NOTE_WIDTH };
   const pricesSheet = {
     name: text.t('documents.workbook.prices'),
-    rows: [
-      createHeaderRow(headers, index => !textWidths[index]),
-      ...productRows,
-    ],
+    rows: [createHeaderRow(headers, index => !textWidths[index])],
+    body: { items: products, createRow },
     columnWidths: headers.map((_, index) => textWidths[index] ?? NUMBER_WIDTH),
-    frozen: { rowCount: 1, columnCount: 1 },
+    isFrozen: true,
   };
   return {
     ...describeListFile(pricedList, 'xlsx', text),
     bytes: await writeWorkbook(
       [pricesSheet, inputs.sheet],
-      scaleProgress(reportProgress, 0.4, 1),
+      scaleProgress(reportProgress, 0.1, 1),
     ),
   };
 }

@@ -1,4 +1,4 @@
-// Cells in SheetJS's format. `z` holds a style key: see applyStyles.js.
+// Cells in SheetJS's format. `z` holds a style key: see styles.js.
 import { isNumberCell } from '../table';
 
 const ALPHABET_LENGTH = 26;

@@ -1,0 +1,40 @@
+import { strToU8, Zip, ZipDeflate } from 'fflate';
+
+function concatenateBytes(chunks) {
+  const length = chunks.reduce((sum, chunk) => sum + chunk.length, 0);
+  const bytes = new Uint8Array(length);
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
+/** Builds a ZIP archive of text entries, and holds only their compressed bytes. */
+export function createZipWriter() {
+  const chunks = [];
+  const archive = new Zip((error, chunk) => {
+    if (error) {
+      throw error;
+    }
+    chunks.push(chunk);
+  });
+
+  return {
+    /** Returns `{ writeText, endEntry }`. End an entry before opening the next. */
+    openEntry(path) {
+      const entry = new ZipDeflate(path, { level: 1 });
+      archive.add(entry);
+      return {
+        writeText: text => entry.push(strToU8(text)),
+        endEntry: text => entry.push(strToU8(text), true),
+      };
+    },
+
+    finishArchive() {
+      archive.end();
+      return concatenateBytes(chunks);
+    },
+  };
+}
