@@ -65,7 +65,9 @@ export const SCENES = [
     options: UK_EXAMPLE,
     async prepare(driver) {
       await openRates(driver);
-      await driver.pressControl(new RegExp(`^${driver.t('rates.country')}: `));
+      await driver.pressControl(
+        new RegExp(`^${driver.t('markets.country')}: `),
+      );
     },
   },
   {
@@ -73,7 +75,7 @@ export const SCENES = [
     options: NEW_YORK_EXAMPLE,
     async prepare(driver) {
       await openRates(driver);
-      await driver.pressControl(new RegExp(`^${driver.t('rates.state')}: `));
+      await driver.pressControl(new RegExp(`^${driver.t('markets.state')}: `));
     },
   },
   {
@@ -82,7 +84,7 @@ export const SCENES = [
     async prepare(driver) {
       const { t } = driver;
       await openRates(driver);
-      await driver.chooseOption(t('rates.country'), t('countries.US'));
+      await driver.chooseOption(t('markets.country'), t('countries.US'));
     },
   },
   {
@@ -91,7 +93,7 @@ export const SCENES = [
     async prepare(driver) {
       const { t } = driver;
       await openRates(driver);
-      await driver.chooseOption(t('rates.state'), t('regions.NC'));
+      await driver.chooseOption(t('markets.state'), t('regions.NC'));
     },
   },
   { name: 'details', options: NEW_YORK_EXAMPLE, prepare: openNewYorkExcise },

@@ -57,7 +57,7 @@ export function RatePicker({ savedMarket }) {
         )
       }
     >
-      <JurisdictionCard jurisdiction={market} onChange={chooseJurisdiction} />
+      <JurisdictionCard market={market} onChange={chooseJurisdiction} />
       {needsState ? (
         <MessageView
           icon="map-marker-outline"
