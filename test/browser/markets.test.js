@@ -32,7 +32,7 @@ test('editing another market from the side column keeps an unsaved edit', async 
     await app
       .getControl(new RegExp(`^${name}`), 'radio')
       .click({ button: 'right' });
-    await app.pressControl('Edit', 'menuitem');
+    await app.pressControl('Edit');
   }
   await openEditor('London');
   await app.enterText('Name', 'York');

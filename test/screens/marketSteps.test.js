@@ -128,3 +128,12 @@ test('a missing rate can be entered from the preview', async () => {
 
   expect(readCasePrice()).toBe('$184.89');
 });
+
+test('a rate step opens while another step is not a number', async () => {
+  await renderEditor();
+  enterText('Wholesale margin', '1,2,');
+
+  await pressControl(/^Alcohol duty/);
+
+  expect(screen.getByText('Last checked')).toBeOnTheScreen();
+});

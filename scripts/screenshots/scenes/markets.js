@@ -114,6 +114,16 @@ export const SCENES = [
     },
   },
   { name: 'editorMissingRate', options: inState('PA'), prepare: openEditor },
+  {
+    name: 'editorRemoved',
+    options: MANY_MARKETS,
+    async prepare(app) {
+      await openSelector(app);
+      await app.page.getByRole('dialog').getByText('London').click();
+      await openEditor(app);
+      await app.runStandInAction('refundPro');
+    },
+  },
   { name: 'addStep', options: UK_EXAMPLE, prepare: addStep },
   {
     name: 'step',

@@ -31,7 +31,13 @@ function ControlInput({ controlInput, currency, error, onChange }) {
       value={amount}
       currency={isPercent ? undefined : currency}
       suffix={isPercent ? '%' : describeRateUnit(unit, text)}
-      placeholder={hasDefault ? format.formatNumber(defaultAmount) : undefined}
+      placeholder={
+        hasDefault
+          ? format.formatNumber(defaultAmount, {
+              minDecimals: isPercent ? 0 : 2,
+            })
+          : undefined
+      }
       hint={describeHint(controlInput, t)}
       allowsGrouping={false}
       error={error}

@@ -108,7 +108,7 @@ export function MarginsCard({ editor, result }) {
         <DecimalInput
           label={t('marketEditor.onPremMultiple')}
           value={market.onPremMultiple}
-          suffix="×"
+          suffix={t('marketEditor.timesCost')}
           error={getError('onPremMultiple')}
           onChange={onPremMultiple => updateMarket({ onPremMultiple })}
         />
