@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useContext, useState } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,6 +23,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const [hasBackButton] = useState(() => !isTab && navigation.canGoBack());
   const bottomInset = isTab ? 0 : insets.bottom;
@@ -31,6 +32,7 @@ export function Screen({
 
   return (
     <View
+      inert={!isFocused}
       style={[
         styles.screen,
         { paddingLeft: insets.left, paddingRight: insets.right },
