@@ -76,9 +76,13 @@ function getRateCost(step, schedule, { getValue, build }) {
   );
   const presetValues = [];
   presetValues[rateCell.index] = decimalArithmetic.constant('0');
-  return getValue(step.output).minus(
+  const cost = getValue(step.output).minus(
     createEvaluator(decimalArithmetic, build, presetValues)(step.output),
   );
+  // The markup on a fixed charge is the cost of that markup, not of the charge.
+  return rateCell.unit === 'perCase' && !cost.isZero()
+    ? getValue(rateCell)
+    : cost;
 }
 
 function sumCaseCost(schedule, input) {

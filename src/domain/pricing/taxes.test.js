@@ -326,6 +326,15 @@ describe('listRateRows', () => {
     });
   });
 
+  test('a fixed charge that is marked up costs its own amount', () => {
+    expect(
+      findRow(
+        createInput(inState('OR'), { ...SPIRITS, price: '120' }),
+        'us-or-upper-tier-charge',
+      ).costPerCase,
+    ).toBe('14.45');
+  });
+
   test('a rate that shares a step has its own cost', () => {
     expect(
       findRow(
