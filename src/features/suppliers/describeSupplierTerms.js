@@ -15,7 +15,7 @@ export function describeSupplierTerms(supplier, { t, format }) {
       t('suppliers.discounts', {
         percents: discounts
           .map(value => format.formatPercent(value))
-          .join(' + '),
+          .join('\u00a0+\u00a0'),
       }),
     tariffOrigin && t(`countries.${tariffOrigin}`),
   ]);

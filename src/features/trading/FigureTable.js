@@ -19,38 +19,48 @@ function FigureRow({ row, labels, columnWidths }) {
         accessibilityHint={figures && labels.join(', ')}
         aria-current={isCurrent}
         onPress={onPress}
-        style={[styles.content, columnWidths && styles.columns]}
+        style={styles.content}
       >
-        <View style={columnWidths && styles.fill}>
-          <AppText variant="strong" color={isCurrent ? 'accentText' : 'text'}>
+        <View style={styles.columns}>
+          <AppText
+            variant="strong"
+            color={isCurrent ? 'accentText' : 'text'}
+            style={styles.fill}
+          >
             {title}
           </AppText>
-          <View style={styles.captionLine}>
-            {caption ? (
+          {columnWidths &&
+            figures?.map((figure, index) => (
               <AppText
-                variant="caption"
-                color="secondaryText"
-                style={styles.caption}
+                key={labels[index]}
+                variant={index === figures.length - 1 ? 'figure' : 'body'}
+                style={[
+                  styles.cell,
+                  styles.figure,
+                  { minWidth: columnWidths[index] },
+                ]}
               >
-                {caption}
+                {figure}
               </AppText>
-            ) : null}
-            {badge}
-          </View>
+            ))}
+        </View>
+        <View style={styles.captionLine}>
+          {caption ? (
+            <AppText
+              variant="caption"
+              color="secondaryText"
+              style={styles.caption}
+            >
+              {caption}
+            </AppText>
+          ) : null}
+          {badge}
         </View>
         {figures && !columnWidths && (
-          <LabeledFigures labels={labels} figures={figures} />
+          <View style={styles.stackedFigures}>
+            <LabeledFigures labels={labels} figures={figures} />
+          </View>
         )}
-        {columnWidths &&
-          figures?.map((figure, index) => (
-            <AppText
-              key={labels[index]}
-              variant={index === figures.length - 1 ? 'figure' : 'body'}
-              style={[styles.cell, { minWidth: columnWidths[index] }]}
-            >
-              {figure}
-            </AppText>
-          ))}
       </Container>
       {trailing}
     </View>
@@ -68,7 +78,7 @@ export function FigureTable({ titleLabel, labels, rows }) {
   const [tableWidth, setTableWidth] = useState(width - ESTIMATED_INSET);
   const columnWidths = getColumnWidths({
     labels,
-    figureRows: rows.map(row => row.figures).filter(Boolean),
+    rows: rows.filter(row => row.figures),
     tableWidth,
     fontScale,
   });
@@ -110,8 +120,8 @@ const useStyles = createStylesHook(colors => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  content: { flex: 1, rowGap: spacing.sm, paddingVertical: spacing.md },
-  columns: { flexDirection: 'row', alignItems: 'center' },
+  content: { flex: 1, justifyContent: 'center', paddingVertical: spacing.md },
+  columns: { flexDirection: 'row', alignItems: 'baseline' },
   captionLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -121,5 +131,7 @@ const useStyles = createStylesHook(colors => ({
   },
   caption: { flexShrink: 1, paddingTop: 2 },
   fill: { flex: 1 },
+  figure: { fontSize: 14 },
+  stackedFigures: { marginTop: spacing.sm },
   cell: { textAlign: 'right' },
 }));
