@@ -24,8 +24,14 @@ export function createLibraryStorage({ records }) {
     );
   }
 
-  function applyJournalEntries(entries) {
-    mergeEntries(entries);
+  function mergeEntriesInBatches(entries) {
+    return mapInBatches(entries, batch => {
+      mergeEntries(batch);
+      return [];
+    });
+  }
+
+  function clearJournalIfSaved() {
     if (records.getFaults().unsavedCount === 0) {
       journal.clearText();
     }
@@ -33,7 +39,7 @@ export function createLibraryStorage({ records }) {
 
   return {
     collections,
-    mergeEntries,
+    mergeEntriesInBatches,
 
     /** Resolves to an object from each collection name to its records. */
     async readLibrary() {
@@ -61,7 +67,8 @@ export function createLibraryStorage({ records }) {
       const isCommitted =
         records.retryWrites() && journal.writeText(serializeSnapshot(entries));
       if (isCommitted) {
-        applyJournalEntries(entries);
+        await mergeEntriesInBatches(entries);
+        clearJournalIfSaved();
       }
       return isCommitted;
     },
@@ -77,7 +84,8 @@ export function createLibraryStorage({ records }) {
         parseEntry(entry, snapshot.version),
       );
       if (snapshot.ok && !entries.includes(null)) {
-        applyJournalEntries(entries);
+        mergeEntries(entries);
+        clearJournalIfSaved();
       } else {
         journal.quarantineText();
       }

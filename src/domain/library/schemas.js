@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { isDecimalText } from '../numbers';
+import { PriceListSchema } from '../priceList/priceListSchema';
 import { BuildSchema, MarketSchema } from '../pricing';
 import { SettingSchema } from './settings';
 
@@ -38,6 +39,7 @@ export const HistoryEntrySchema = v.looseObject({
 export const LIBRARY_SCHEMAS = {
   markets: MarketSchema,
   suppliers: SupplierSchema,
+  priceLists: PriceListSchema,
   history: HistoryEntrySchema,
   settings: SettingSchema,
 };

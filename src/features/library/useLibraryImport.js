@@ -30,7 +30,9 @@ export function useLibraryImport(file) {
     setState({ ...INITIAL_STATE, preview, isApplying: true });
     if (await library.getState().applyImport(preview)) {
       showToast({ message: t('library.import.applied') });
-      navigation.goBack();
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
     } else {
       setState({ ...INITIAL_STATE, preview, hasFailed: true });
     }

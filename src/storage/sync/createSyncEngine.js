@@ -59,10 +59,7 @@ export function createSyncEngine({ records, libraryStorage, syncStore }) {
     if (entries.includes(null)) {
       return 'corrupt';
     }
-    await mapInBatches(entries, batch => {
-      libraryStorage.mergeEntries(batch);
-      return [];
-    });
+    await libraryStorage.mergeEntriesInBatches(entries);
     return 'merged';
   }
 
