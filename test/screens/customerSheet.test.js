@@ -180,3 +180,17 @@ describe('a product without a price in the market', () => {
     expect(screen.getByText('0 products')).toBeOnTheScreen();
   });
 });
+
+test('takes a missing exchange rate by hand when offline', async () => {
+  const services = await openSheet({
+    markets: [UK_MARKET, ...NEW_YORK_EXAMPLE.markets],
+    build: { price: '60', buyCurrency: 'USD', originCountry: 'FR' },
+  });
+  await chooseOption('Market', 'United Kingdom');
+  await pressControl('See why');
+  await pressControl('Get the daily rate');
+  enterText('USD → GBP', '1');
+  await pressControl('Use this rate');
+  const [, row] = await exportRows(services);
+  expect(row[4]).toBe('94.45');
+});

@@ -51,6 +51,18 @@ async function chooseUnpricedMarket(app) {
   await app.chooseOption(app.t('documents.market'), app.t('countries.UK'));
 }
 
+async function openListExports(app) {
+  await app.openTab('Lists');
+  await app.pressControl(new RegExp(`^${LIST_NAME}`));
+  await pressKey(app, 'priceLists.export');
+}
+
+async function openComparisonExports(app) {
+  await app.openTab('Markets');
+  await app.pressControl(new RegExp(`^${app.t('markets.compareTitle')}`));
+  await pressKey(app, 'compare.export');
+}
+
 const createScene = (name, options, ...steps) => ({
   name,
   options,
@@ -89,5 +101,14 @@ export const SCENES = [
   ),
   createScene('sheetPdf', withList(40), fillSheet, app =>
     pressKey(app, 'documents.preview.title'),
+  ),
+  createScene('comparisonExports', withList(1), openComparisonExports),
+  createScene('listExports', withList(3), openListExports),
+  createScene(
+    'listProgress',
+    withList(10_000),
+    openListExports,
+    app => pressKey(app, 'documents.actions.workbook.title'),
+    app => app.page.getByRole('progressbar').waitFor(),
   ),
 ];

@@ -1,52 +1,52 @@
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
-import {
-  AppText,
-  Button,
-  ListRow,
-  Notice,
-  Sheet,
-  showToast,
-} from '../../../components';
+import { AppText, Button, ListRow, Notice, Sheet } from '../../../components';
 import { getProductName } from '../../../domain/exports';
+import { findExchangeRate } from '../../../domain/pricing';
 import { useTextContext } from '../../../i18n';
-import { useExchangeRateFetch } from '../../exchangeRates/useExchangeRateFetch';
+import { useAppStore } from '../../../stores/AppContext';
+import { ExchangeRateSheet } from '../../compare/ExchangeRateSheet';
+import { useComparisonRates } from '../../compare/useComparisonRates';
 import { describeMissingPrice } from '../../markets/describeMarket';
 import { describeUnpricedCount } from './sheetWarnings';
 
 const MAX_LISTED_COUNT = 30;
 
-function listMissingPairs(products, market) {
+/** Returns the currency pairs that the products need and that have no rate yet. */
+function listMissingPairs(products, market, exchangeRates) {
   const currencies = products
     .filter(({ result }) => result.errors[0].field === 'fxRate')
     .map(({ build }) => build.buyCurrency);
-  return [...new Set(currencies)].map(from => ({ from, to: market.currency }));
+  return [...new Set(currencies)]
+    .filter(from => !findExchangeRate(exchangeRates, from, market.currency))
+    .map(from => ({ from, to: market.currency, rate: null }));
 }
 
-function FetchRatesButton({ pairs }) {
+/** Fetches the missing rates, and asks for one when it cannot be fetched. */
+function FetchRatesButton({ products, market }) {
   const { t } = useTextContext();
-  const { fetchExchangeRates, isFetching } = useExchangeRateFetch();
-
-  async function fetchRates() {
-    const { ok, unpublishedCurrencies } = await fetchExchangeRates(pairs);
-    if (!ok) {
-      showToast({ message: t('documents.sheet.ratesOffline'), isError: true });
-    } else if (unpublishedCurrencies.length > 0) {
-      const currency = unpublishedCurrencies.join(', ');
-      showToast({
-        message: t('exchangeRates.unpublished', { currency }),
-        isError: true,
-      });
-    }
-  }
-
+  const rates = useComparisonRates();
+  const exchangeRates = useAppStore(
+    'exchangeRates',
+    state => state.exchangeRates,
+  );
+  const pairs = listMissingPairs(products, market, exchangeRates);
   return (
-    <Button
-      icon="refresh"
-      label={t('documents.sheet.fetchRates')}
-      isLoading={isFetching}
-      onPress={fetchRates}
-    />
+    <>
+      {pairs.length > 0 && (
+        <Button
+          icon="refresh"
+          label={t('documents.sheet.fetchRates')}
+          isLoading={rates.isFetching}
+          onPress={() => rates.fetchRates(pairs)}
+        />
+      )}
+      <ExchangeRateSheet
+        request={rates.request}
+        onSave={rates.saveRate}
+        onClose={rates.cancelRequest}
+      />
+    </>
   );
 }
 
@@ -75,22 +75,11 @@ function UnpricedList({ products, market }) {
   );
 }
 
-/** Names the selected products that have no price in the market, and offers remedies. */
-export function UnpricedNotice({
-  form: { pricedProducts, market, selection },
-}) {
+function UnpricedProducts({ products, market, selection }) {
   const text = useTextContext();
   const { t } = text;
   const [isOpen, setIsOpen] = useState(false);
-  const products = useMemo(
-    () => pricedProducts.filter(({ result }) => !result.ok),
-    [pricedProducts],
-  );
-  if (products.length === 0) {
-    return null;
-  }
   const title = describeUnpricedCount(products.length, text);
-  const pairs = isOpen ? listMissingPairs(products, market) : [];
 
   function removeProducts() {
     setIsOpen(false);
@@ -114,7 +103,7 @@ export function UnpricedNotice({
         onClose={() => setIsOpen(false)}
         footer={
           <>
-            {pairs.length > 0 && <FetchRatesButton pairs={pairs} />}
+            <FetchRatesButton products={products} market={market} />
             <Button
               variant="neutral"
               label={t('documents.sheet.removeUnpriced')}
@@ -127,4 +116,21 @@ export function UnpricedNotice({
       </Sheet>
     </>
   );
+}
+
+/** Names the selected products that have no price in the market, and offers remedies. */
+export function UnpricedNotice({
+  form: { pricedProducts, market, selection },
+}) {
+  const products = useMemo(
+    () => pricedProducts.filter(({ result }) => !result.ok),
+    [pricedProducts],
+  );
+  return products.length > 0 ? (
+    <UnpricedProducts
+      products={products}
+      market={market}
+      selection={selection}
+    />
+  ) : null;
 }
