@@ -137,3 +137,16 @@ test('a rate step opens while another step is not a number', async () => {
 
   expect(screen.getByText('Last checked')).toBeOnTheScreen();
 });
+
+test('a rate step stays closed while a state amount is not a number', async () => {
+  await renderEditor({
+    isPro: true,
+    markets: [{ country: 'US', state: 'UT' }],
+    build: { price: '100' },
+  });
+  enterText('State freight and handling', '1,2,');
+
+  await pressControl(/^Federal excise/);
+
+  expect(screen.getByText(/need a valid value first/)).toBeOnTheScreen();
+});

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { ChoiceInput, InputRow } from '../../components';
 import {
   getMarketCurrency,
@@ -42,6 +43,7 @@ export function JurisdictionInputs({
   onChange,
 }) {
   const { t } = useTextContext();
+  const stateOptions = useMemo(() => listStateOptions(t), [t]);
   const countryOptions = MARKET_COUNTRIES.map(code => ({
     value: code,
     label: t(`countries.${code}`),
@@ -79,7 +81,7 @@ export function JurisdictionInputs({
       {country === 'US' && (
         <ChoiceInput
           label={t('markets.state')}
-          options={listStateOptions(t)}
+          options={stateOptions}
           value={state}
           error={stateError}
           hint={stateHint}

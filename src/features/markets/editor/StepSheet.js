@@ -9,6 +9,7 @@ import {
 import { useTextContext } from '../../../i18n';
 import { spacing } from '../../../theme';
 import { StepAmountInputs } from './StepAmountInputs';
+import { useDescribeStep } from './useDescribeStep';
 
 function listPositionOptions(otherSteps, getStepLabel, t) {
   return [
@@ -21,9 +22,11 @@ function listPositionOptions(otherSteps, getStepLabel, t) {
 }
 
 /** Edits `step` of the editor's draft directly, so `preview` follows each key. */
-export function StepSheet({ editor, step, getStepLabel, preview, onClose }) {
+export function StepSheet({ editor, step, preview, onClose }) {
   const { t } = useTextContext();
   const { market, setMarket, getError } = editor;
+  const describeStep = useDescribeStep(market);
+  const getStepLabel = item => describeStep(item).label;
   const index = market.steps.indexOf(step);
   const otherSteps = market.steps.filter(other => other !== step);
 

@@ -1,23 +1,9 @@
 import { nanoid } from 'nanoid/non-secure';
-import { useState } from 'react';
-import {
-  ActionSheet,
-  Button,
-  Card,
-  ListRow,
-  ReorderableList,
-} from '../../../components';
-import {
-  addStep,
-  canRemoveStep,
-  describeMarketStep,
-  moveStep,
-  removeStep,
-  STEP_KINDS,
-} from '../../../domain/pricing';
-import { useTextContext } from '../../../i18n';
-import { useAppStore } from '../../../stores/AppContext';
-import { StepRow } from './StepRow';
+import { useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionSheet, Button, Card, ListRow } from '../../../components';
+import { addStep, STEP_KINDS } from '../../../domain/pricing';
+import { StepList } from './StepList';
 import { StepSheet } from './StepSheet';
 
 const KIND_ICONS = {
@@ -36,39 +22,18 @@ export function StepsCard({
   onOpenRate,
   onOpenRates,
 }) {
-  const text = useTextContext();
-  const { t } = text;
-  const rateSet = useAppStore('rates', state => state.rateSet);
+  const { t } = useTranslation();
   const [isAdding, setIsAdding] = useState(false);
   const [openStepId, setOpenStepId] = useState(null);
-  const { market, setMarket, getError } = editor;
+  const deferredEditor = useDeferredValue(editor);
+  const deferredResult = useDeferredValue(result);
+  const { market, setMarket } = editor;
   const openStep = market.steps.find(({ id }) => id === openStepId);
-  const describeRow = step =>
-    describeMarketStep(step, { market, rateSet }, text);
-  const getStepLabel = step => describeRow(step).label;
 
   function addStepOfKind(kind) {
     const id = nanoid();
     setMarket(addStep(market, { id, kind }));
     setOpenStepId(id);
-  }
-
-  function showStep(step) {
-    if (step.source === 'rate') {
-      onOpenRate(step.rateId);
-    } else {
-      setOpenStepId(step.id);
-    }
-  }
-
-  function getMenuActions(step) {
-    const open = { title: t('common.open'), onPress: () => showStep(step) };
-    const remove = {
-      title: t('marketEditor.removeStep'),
-      isDestructive: true,
-      onPress: () => setMarket(removeStep(market, step.id)),
-    };
-    return canRemoveStep(step) ? [open, remove] : [open];
   }
 
   return (
@@ -87,23 +52,11 @@ export function StepsCard({
         />
       }
     >
-      <ReorderableList
-        items={market.steps}
-        getName={getStepLabel}
-        onMove={(fromIndex, toIndex) =>
-          setMarket(moveStep(market, market.steps[fromIndex].id, toIndex))
-        }
-        renderItem={({ item: step, index, handle }) => (
-          <StepRow
-            step={step}
-            {...describeRow(step)}
-            error={getError(`steps.${index}.value`)}
-            result={result}
-            handle={handle}
-            menuActions={getMenuActions(step)}
-            onPress={() => showStep(step)}
-          />
-        )}
+      <StepList
+        editor={deferredEditor}
+        result={deferredResult}
+        onOpenStep={setOpenStepId}
+        onOpenRate={onOpenRate}
       />
       <ListRow
         icon="bank-outline"
@@ -127,7 +80,6 @@ export function StepsCard({
         <StepSheet
           editor={editor}
           step={openStep}
-          getStepLabel={getStepLabel}
           preview={preview}
           onClose={() => setOpenStepId(null)}
         />
