@@ -4,18 +4,22 @@ import { ProBadge, usePro } from '../features/pro';
 import { ThemeGroupCard } from '../features/settings/ThemeGroupCard';
 import { ThemePreview } from '../features/settings/ThemePreview';
 import { useThemeChoice } from '../features/settings/useThemeChoice';
+import { useLayout } from '../theme';
 import { PALETTES } from '../theme/palettes';
 
 export function ThemesScreen() {
   const { t } = useTranslation();
+  const { isWide } = useLayout();
   const { requirePro } = usePro();
   const { selectedId, isLocked, selectTheme } = useThemeChoice();
   const name = t(`themes.names.${selectedId}`);
+  // A phone pins the preview, so that it stays in view while the swatches scroll.
+  const preview = <ThemePreview themeId={selectedId} />;
   return (
     <Screen
       title={t('settings.names.theme')}
       subtitle={isLocked ? t('themes.preview', { name }) : name}
-      headerContent={<ThemePreview themeId={selectedId} />}
+      headerContent={!isWide && preview}
       footer={
         isLocked && (
           <Button
@@ -26,6 +30,7 @@ export function ThemesScreen() {
         )
       }
     >
+      {isWide && preview}
       <ThemeGroupCard
         icon="palette-outline"
         title={t('themes.free')}

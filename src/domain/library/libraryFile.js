@@ -39,10 +39,19 @@ function parseRecord({ name, value, version }) {
   }
 }
 
-function parseSection(file, name) {
-  return file[name].map(value =>
-    parseRecord({ name, value, version: file.version }),
-  );
+/** Maps each section name to its parsed records, or to null if it is missing. */
+async function parseSections(file, mapInBatches) {
+  const sections = {};
+  for (const name of SECTION_NAMES) {
+    sections[name] = Array.isArray(file[name])
+      ? await mapInBatches(file[name], values =>
+          values.map(value =>
+            parseRecord({ name, value, version: file.version }),
+          ),
+        )
+      : null;
+  }
+  return sections;
 }
 
 function hasDuplicateIds(sectionRecords) {
@@ -50,30 +59,24 @@ function hasDuplicateIds(sectionRecords) {
   return ids.size < sectionRecords.length;
 }
 
-function parseKnownVersion(file) {
-  const library = {};
-  for (const name of SECTION_NAMES) {
-    const parsedRecords = Array.isArray(file[name]) && parseSection(file, name);
-    if (
-      !parsedRecords ||
-      parsedRecords.includes(null) ||
-      hasDuplicateIds(parsedRecords)
-    ) {
-      return { ok: false, reason: 'invalidSection', sectionName: name };
-    }
-    library[name] = parsedRecords;
-  }
-  return { ok: true, library, isNewerSchema: false, skippedCount: 0 };
+function requireValidSections(sections) {
+  const sectionName = SECTION_NAMES.find(
+    name =>
+      !sections[name] ||
+      sections[name].includes(null) ||
+      hasDuplicateIds(sections[name]),
+  );
+  return sectionName
+    ? { ok: false, reason: 'invalidSection', sectionName }
+    : { ok: true, library: sections, isNewerSchema: false, skippedCount: 0 };
 }
 
 // A newer market could hold a step that this version would price wrongly.
-function parseNewerVersion(file) {
+function keepReadableRecords(sections) {
   const library = {};
   let skippedCount = 0;
   for (const name of SECTION_NAMES) {
-    const parsedRecords = Array.isArray(file[name])
-      ? parseSection(file, name)
-      : [];
+    const parsedRecords = sections[name] ?? [];
     const recordsById = new Map(
       parsedRecords.filter(Boolean).map(record => [record.id, record]),
     );
@@ -84,11 +87,12 @@ function parseNewerVersion(file) {
 }
 
 /**
- * Returns `{ ok: true, library, exportedAt, isNewerSchema, skippedCount }` or
+ * Resolves to `{ ok: true, library, exportedAt, isNewerSchema, skippedCount }` or
  * `{ ok: false, reason }`, where `reason` is 'tooLarge', 'foreign', 'truncated'
- * or 'invalidSection' (with `sectionName`).
+ * or 'invalidSection' (with `sectionName`). `mapInBatches(items, mapBatch)`
+ * schedules the validation of the records.
  */
-export function decodeLibraryFile(bytes) {
+export async function decodeLibraryFile(bytes, { mapInBatches }) {
   if (bytes.length > MAX_LIBRARY_BYTES) {
     return { ok: false, reason: 'tooLarge' };
   }
@@ -106,9 +110,10 @@ export function decodeLibraryFile(bytes) {
   if (!v.is(HeaderSchema, file)) {
     return { ok: false, reason: 'truncated' };
   }
+  const sections = await parseSections(file, mapInBatches);
   const result =
     file.version > getSchemaVersion()
-      ? parseNewerVersion(file)
-      : parseKnownVersion(file);
+      ? keepReadableRecords(sections)
+      : requireValidSections(sections);
   return result.ok ? { ...result, exportedAt: file.exportedAt } : result;
 }

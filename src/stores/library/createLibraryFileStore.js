@@ -7,6 +7,7 @@ import {
   MAX_LIBRARY_BYTES,
 } from '../../domain/library/libraryFile';
 import { planImport } from '../../domain/library/planImport';
+import { mapInBatches } from '../../storage';
 
 export function createLibraryFileStore({ services, libraryStorage }) {
   async function decodeFile({ uri, size }) {
@@ -19,7 +20,7 @@ export function createLibraryFileStore({ services, libraryStorage }) {
     } catch {
       return { ok: false, reason: 'unreadable' };
     }
-    return decodeLibraryFile(bytes);
+    return decodeLibraryFile(bytes, { mapInBatches });
   }
 
   return createStore(() => ({
