@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -37,6 +37,8 @@ export function SideColumn({ footer }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // Pricing every market waits until the build itself has been drawn.
+  const isPaneReady = useDeferredValue(true, false);
   const [paneName, setPaneName] = useState('Markets');
   return (
     <View style={[styles.column, { paddingTop: insets.top }]}>
@@ -52,9 +54,7 @@ export function SideColumn({ footer }) {
           onChange={setPaneName}
         />
       </View>
-      <View style={styles.pane}>
-        <Pane name={paneName} />
-      </View>
+      <View style={styles.pane}>{isPaneReady && <Pane name={paneName} />}</View>
       {footer}
     </View>
   );
