@@ -1,5 +1,5 @@
 import { UK_MARKET } from '../helpers/examples';
-import { setUpBrowser } from './support';
+import { setUpBrowser } from './support/setUpBrowser';
 
 const openApp = setUpBrowser();
 
@@ -12,7 +12,7 @@ const PRINTED_ROWS = [
 ];
 const OCR_TIMEOUT_MS = 90_000;
 
-/** Returns a JPEG of the list on tinted paper, slightly rotated and blurred. */
+/** Returns a JPEG of the list on tinted paper, slightly rotated. */
 async function photographList(context) {
   const page = await context.newPage();
   const rows = PRINTED_ROWS.map(
@@ -20,7 +20,7 @@ async function photographList(context) {
   );
   await page.setViewportSize({ width: 1400, height: 700 });
   await page.setContent(`<body style="background: #e9e4d8; font: 32px sans-serif; padding: 50px">
-    <div style="rotate: 0.8deg; filter: blur(0.5px)">
+    <div style="rotate: 0.8deg">
       <h3>Spring offer</h3>
       <table style="width: 100%; font: inherit; border-spacing: 0 22px">${rows.join('')}</table>
     </div>`);

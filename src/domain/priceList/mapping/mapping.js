@@ -1,7 +1,6 @@
 import { DEFAULT_ABV } from '../../pricing';
 import { findTypeInName, getCategory } from '../cells/productTypes';
 import { PriceListError } from '../limits';
-import { findMode } from '../table/sheet';
 import { collapseWhitespace } from '../text';
 import { findHeaderIndex } from './findHeader';
 import { findPairedPrice, inferSettings } from './inferSettings';
@@ -20,6 +19,7 @@ import { SCORERS } from './scoreColumns';
  */
 
 const SAMPLE_VALUE_COUNT = 3;
+const MIN_SPIRITS_COUNT = 3;
 const PRICE_SETTINGS = [
   'ambiguousText',
   'cellCurrency',
@@ -134,8 +134,14 @@ export function setColumn(layout, mapping, field, columnIndex) {
 export function suggestDefaults({ profiles }, { columns }) {
   const names = profiles[columns.name]?.texts ?? [];
   const categories = names.map(findTypeInName).filter(Boolean).map(getCategory);
-  const { value: category, count } = findMode(categories);
-  const isSpiritsList = category === 'spirits' && count >= names.length / 5;
+  const spiritsCount = categories.filter(
+    category => category === 'spirits',
+  ).length;
+  // Spirits name their type more often than wines do, so a few do not make a spirits list.
+  const isSpiritsList =
+    spiritsCount > names.length / 3 &&
+    spiritsCount >= 0.9 * categories.length &&
+    spiritsCount >= MIN_SPIRITS_COUNT;
   return { ...ROW_DEFAULTS, productType: isSpiritsList ? 'other' : 'still' };
 }
 

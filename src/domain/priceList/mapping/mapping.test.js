@@ -110,14 +110,16 @@ describe('suggestMapping', () => {
   });
 });
 
-test('suggestDefaults proposes spirits for a list of spirits', () => {
+test.each([
+  ['other', ['London Dry Gin', 'Dark Rum', 'Potato Vodka', 'Old No. 3']],
+  ['still', ['Chablis', 'Barolo', 'Speyside Whisky']],
+])('suggestDefaults proposes the type %s for %j', (productType, names) => {
   const layout = createLayout(
     'Product,Price',
-    'London Dry Gin,14',
-    'Old No. 3,19',
+    ...names.map(name => `${name},14`),
   );
   expect(suggestDefaults(layout, suggestMapping(layout)).productType).toBe(
-    'other',
+    productType,
   );
 });
 

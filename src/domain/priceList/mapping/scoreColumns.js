@@ -200,9 +200,18 @@ function scoreAbv({ label, tags, texts }) {
   const strengths = texts.map(text =>
     Number(parseStrength(text, 'abv') ?? NaN),
   );
-  if (tags.has('abv') && !isPriceLabel(tags)) {
-    const share = measureShare(strengths, Number.isFinite);
-    return share >= 0.5 ? 1 + share - (tags.has('proof') ? 0.1 : 0) : 0;
+  if (
+    tags.has('abv') &&
+    !isPriceLabel(tags) &&
+    !hasAnyTag(tags, ['stock', 'total'])
+  ) {
+    // Unreadable figures stay mapped, so that they are reported and not replaced by a default.
+    const hasFigures = measureShare(texts, text => /\d/.test(text)) >= 0.5;
+    return hasFigures
+      ? 1 +
+          measureShare(strengths, Number.isFinite) -
+          (tags.has('proof') ? 0.1 : 0)
+      : 0;
   }
   // Without a label, only percentages in the half steps of a wine or spirit label count.
   const isCandidate =

@@ -113,7 +113,7 @@ export const NOTATIONS = [
   ),
   // 6 coffrets de 1
   createNotation(
-    /\d/,
+    / (?:de|of) \d/,
     `${COUNT} (?:coffrets?|etuis?|estuches?|gift ?box(?:es)?) (?:de|of) (\\d{1,2})${END}`,
     (outerCount, innerCount) => readCount(outerCount * innerCount),
   ),

@@ -1,4 +1,4 @@
-import { foldText } from '../text';
+import { collapseWhitespace, foldText } from '../text';
 import { findFormatSizes, findNominalSize } from './formats';
 import { NOTATIONS } from './notations';
 import { AMBIGUOUS, convertBareSize } from './sizes';
@@ -23,10 +23,7 @@ function extractNotations(text) {
   const counts = [];
   const sizes = [];
   let remainder = text;
-  for (const { hint, pattern, read } of NOTATIONS) {
-    if (!DIGIT.test(remainder)) {
-      break;
-    }
+  for (const { hint, pattern, read } of DIGIT.test(text) ? NOTATIONS : []) {
     if (hint.test(remainder)) {
       remainder = remainder.replace(pattern, (match, ...groups) => {
         const pack = read(...groups);
@@ -52,9 +49,9 @@ function extractNotations(text) {
  * stated size overrides.
  */
 export function findPack(text, { isSizeColumn = false } = {}) {
-  const foldedText = foldText(text.slice(0, MAX_TEXT_LENGTH))
-    .replace(/\s+/g, ' ')
-    .trim();
+  const foldedText = collapseWhitespace(
+    foldText(text.slice(0, MAX_TEXT_LENGTH)),
+  ).trim();
   if (isSizeColumn && BARE_FIGURE.test(foldedText)) {
     const sizeMl = convertBareSize(foldedText);
     return { units: null, sizeMl, nominalSizeMl: null };

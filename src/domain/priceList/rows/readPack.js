@@ -47,7 +47,7 @@ export function createPackReader({ sizeUnit }) {
     })),
   }));
 
-  return function readPack({ cells, columns, name, errors }) {
+  return function readPack({ cells, columns, errors, foldedName, name }) {
     const sources = [];
     for (const { field, readSource } of readers) {
       if (columns[field] !== null) {
@@ -63,7 +63,7 @@ export function createPackReader({ sizeUnit }) {
         }
       }
     }
-    sources.push({ text: name, pack: findPack(name) });
+    sources.push({ text: name, pack: findPack(foldedName) });
 
     const errorCount = errors.length;
     const sizeMl = mergeValue(sources, 'sizeMl', errors);

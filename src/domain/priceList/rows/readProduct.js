@@ -39,8 +39,7 @@ export function createProductReader(mapping) {
     isStated: !isBlank(cell),
   }));
 
-  return function readProduct({ cells, columns, name, heading, errors }) {
-    const foldedName = foldText(name);
+  return function readProduct({ cells, columns, errors, foldedName, heading }) {
     const columnType = readType(getCell(cells, columns.type));
     const nameType = findTypeInName(foldedName);
     let productType = selectType({

@@ -1,7 +1,7 @@
 import { getCategory } from '../cells/productTypes';
 import { MAX_PRODUCT_ROWS, PriceListError } from '../limits';
 import { getCell, listFilledCells } from '../table/sheet';
-import { collapseWhitespace, isBlank, memoize } from '../text';
+import { collapseWhitespace, foldText, isBlank, memoize } from '../text';
 import {
   classifyRow,
   expandCollapsedRow,
@@ -40,7 +40,16 @@ function createRowReader(mapping, defaults) {
     const { columns, heading, sectionPriceUnit } = section;
     const producer = readOptionalText(getCell(cells, columns.producer));
     const name = readText(getCell(cells, columns.name)) || producer;
-    const source = { cells, columns, errors, heading, name, sectionPriceUnit };
+    const foldedName = foldText(name);
+    const source = {
+      cells,
+      columns,
+      errors,
+      foldedName,
+      heading,
+      name,
+      sectionPriceUnit,
+    };
     const pack = readPack(source);
     const { price, priceUnit, impliedUnits } = readPrice(source, pack.units);
     const product = readProduct(source);
