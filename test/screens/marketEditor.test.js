@@ -87,6 +87,15 @@ describe('saving', () => {
     expect(readFooterPrices()[2]).toBe('£18.89');
   });
 
+  test('Delete asks first when there is an unsaved edit', async () => {
+    await renderEditor();
+    enterText(GP_LABEL, '50');
+
+    await pressControl('Delete');
+
+    expect(screen.getByText('Delete this market?')).toBeOnTheScreen();
+  });
+
   test('deleting the only market returns to the first-run screen', async () => {
     await renderEditor();
 

@@ -129,3 +129,9 @@ test('a user with an existing library can go to Settings', async () => {
 
   expect(screen.getByRole('tab', { name: 'Settings' })).toBeSelected();
 });
+
+test('in the US, a cost before excise is said to include federal tax', async () => {
+  await renderInRegion('US');
+
+  expect(screen.getByText(/Stateside, federal tax paid/)).toBeOnTheScreen();
+});

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, SegmentedControl } from '../../components';
 import { COST_STARTS } from '../../domain/pricing';
 
-export function CostStartInput({ value, onChange }) {
+export function CostStartInput({ country, value, onChange }) {
   const { t } = useTranslation();
   const label = t('markets.costStart');
   return (
@@ -22,7 +22,7 @@ export function CostStartInput({ value, onChange }) {
         isProminent
       />
       <AppText variant="caption" color="secondaryText">
-        {t(`markets.costStarts.${value}.hint`)}
+        {t(`markets.costStarts.${value}.hint`, { context: country })}
       </AppText>
     </View>
   );

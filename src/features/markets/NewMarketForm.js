@@ -47,6 +47,7 @@ export function NewMarketForm({ form, title, hasNameInput }) {
           />
         )}
         <CostStartInput
+          country={values.country}
           value={values.costStart}
           onChange={costStart => updateValues({ costStart })}
         />

@@ -50,6 +50,7 @@ export function JurisdictionCard({ editor }) {
         onChange={changeJurisdiction}
       />
       <CostStartInput
+        country={market.country}
         value={getCostStart(market)}
         onChange={costStart => setMarket(setCostStart(market, costStart))}
       />

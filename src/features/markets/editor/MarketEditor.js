@@ -6,8 +6,8 @@ import { getMarketName } from '../../../domain/pricing';
 import { useTextContext } from '../../../i18n';
 import { spacing, useLayout } from '../../../theme';
 import { RateDetailsSheet } from '../../rates/RateDetailsSheet';
-import { useMarketActions } from '../useMarketActions';
 import { DraftNotices } from './DraftNotices';
+import { DuplicateAndDelete } from './DuplicateAndDelete';
 import { JurisdictionCard } from './JurisdictionCard';
 import { PricePreview } from './PricePreview';
 import { MarginsCard } from './MarginsCard';
@@ -21,7 +21,6 @@ export function MarketEditor({ initialMarket }) {
   const { t } = text;
   const navigation = useNavigation();
   const { isWide } = useLayout();
-  const { duplicateMarket, deleteMarket } = useMarketActions();
   const editor = useMarketDraft(initialMarket);
   const pricing = useDraftPricing(editor);
   const [openRateId, setOpenRateId] = useState(null);
@@ -33,11 +32,6 @@ export function MarketEditor({ initialMarket }) {
     if (editor.saveDraft()) {
       navigation.navigate('Rates', { marketId: market.id });
     }
-  }
-
-  function deleteAndClose() {
-    deleteMarket(savedMarket);
-    setIsFinished(true);
   }
 
   const preview = (
@@ -81,23 +75,11 @@ export function MarketEditor({ initialMarket }) {
             }
           />
           {savedMarket && (
-            <View style={styles.buttons}>
-              <Button
-                label={t('common.duplicate')}
-                icon="content-copy"
-                variant="secondary"
-                style={styles.column}
-                isDisabled={hasChanges}
-                onPress={() => duplicateMarket(savedMarket)}
-              />
-              <Button
-                label={t('common.delete')}
-                icon="trash-can-outline"
-                variant="danger"
-                style={styles.column}
-                onPress={deleteAndClose}
-              />
-            </View>
+            <DuplicateAndDelete
+              savedMarket={savedMarket}
+              hasChanges={hasChanges}
+              onDeleted={() => setIsFinished(true)}
+            />
           )}
         </View>
       </View>
@@ -128,5 +110,4 @@ const styles = StyleSheet.create({
     maxWidth: 1120,
   },
   column: { flex: 1 },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
 });
