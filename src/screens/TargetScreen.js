@@ -21,7 +21,10 @@ function TargetContent() {
       </Screen>
     );
   }
-  return <TargetSolver input={input} result={result} />;
+  // The key clears a target typed in another currency.
+  return (
+    <TargetSolver key={input.market.currency} input={input} result={result} />
+  );
 }
 
 export function TargetScreen() {

@@ -38,6 +38,19 @@ test('swiping an entry deletes it', async () => {
   expect(await listActionButtons(app).count()).toBe(1);
 });
 
+test('Undo after a swipe puts both rows back in place', async () => {
+  const app = await openHistory();
+  const getRowBoxes = () =>
+    Promise.all(
+      [/^Rioja/, /^Sancerre/].map(name => app.getControl(name).boundingBox()),
+    );
+  const expectedBoxes = await getRowBoxes();
+  await swipeLeft(app, /^Rioja/, 220);
+  await app.pressControl('Undo');
+  await app.getControl(/^Rioja/).waitFor();
+  expect(await getRowBoxes()).toEqual(expectedBoxes);
+});
+
 test('the context menu deletes an entry', async () => {
   const app = await openHistory();
   await app.getControl(/^Rioja/).click({ button: 'right' });

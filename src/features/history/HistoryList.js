@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import {
@@ -42,6 +42,12 @@ function EntryList({ isCompact }) {
   const [query, setQuery] = useState('');
   const [menuEntry, setMenuEntry] = useState(null);
   const { entryIds, isSearching } = useHistoryEntryIds(useDeferredValue(query));
+  const listRef = useRef(null);
+
+  function changeQuery(nextQuery) {
+    setQuery(nextQuery);
+    listRef.current.scrollToTop({ animated: false });
+  }
 
   return (
     <View style={styles.fill}>
@@ -49,10 +55,11 @@ function EntryList({ isCompact }) {
         <SearchInput
           label={t('history.search')}
           value={query}
-          onChange={setQuery}
+          onChange={changeQuery}
         />
       </View>
       <FlashList
+        ref={listRef}
         data={entryIds}
         keyExtractor={entryId => entryId}
         renderItem={({ item }) => (

@@ -107,8 +107,10 @@ export function HistoryRow({ entryId, ...props }) {
   const { actions, isCompact } = props;
   return (
     <View style={isCompact ? styles.compactFrame : styles.frame}>
-      {/* The key keeps a recycled row from inheriting a swipe. */}
-      <SwipeToDelete key={entryId} onDelete={() => actions.deleteEntry(entry)}>
+      <SwipeToDelete
+        itemId={entryId}
+        onDelete={() => actions.deleteEntry(entry)}
+      >
         <ContextMenu actions={actions.listMenuActions(entry)}>
           <EntryRow entry={entry} {...props} />
         </ContextMenu>

@@ -1,3 +1,4 @@
+import { useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
@@ -6,10 +7,18 @@ import { createStylesHook, spacing } from '../../theme';
 
 const DELETE_DISTANCE = 96;
 
-/** Calls `onDelete` when `children` is swiped left past DELETE_DISTANCE. */
-export function SwipeToDelete({ onDelete, children }) {
+/**
+ * Calls `onDelete` when `children` is swiped left past DELETE_DISTANCE. A new
+ * `itemId` resets the swipe, so that a recycled row does not inherit it.
+ */
+export function SwipeToDelete({ itemId, onDelete, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const swipeableRef = useRef(null);
+  useLayoutEffect(() => {
+    swipeableRef.current.reset();
+  }, [itemId]);
+
   const renderUnderlay = () => (
     <View aria-hidden style={styles.underlay}>
       <Icon name="trash-can-outline" color="danger" />
@@ -20,6 +29,7 @@ export function SwipeToDelete({ onDelete, children }) {
   );
   return (
     <Swipeable
+      ref={swipeableRef}
       renderRightActions={renderUnderlay}
       rightThreshold={DELETE_DISTANCE}
       onSwipeableWillOpen={onDelete}

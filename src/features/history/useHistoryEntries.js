@@ -39,7 +39,12 @@ export function useHistoryEntryIds(query) {
       const entryIds = [...previousIds, ...chunkIds];
       const isSearching = endIndex < allIds.length;
       if (startIndex === 0 || chunkIds.length > 0 || !isSearching) {
-        setMatches({ entryIds, isSearching });
+        // After a save or a deletion, finished results stay until replaced.
+        setMatches(previous =>
+          isSearching && !previous.isSearching && previous.query === query
+            ? previous
+            : { query, entryIds, isSearching },
+        );
       }
       if (isSearching) {
         timer = setTimeout(() => searchChunk(endIndex, entryIds));
