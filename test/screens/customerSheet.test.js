@@ -73,6 +73,15 @@ test('adds one product of a price list', async () => {
   ]);
 });
 
+test('does not state an ABV that the import assumed', async () => {
+  const services = await openSheet(WITH_LIST);
+  await pressControl(/Spring offer/);
+  await toggleCheckbox(/^Crémant Brut/);
+  await pressControl('Done');
+  const rows = await exportRows(services);
+  expect(rows[2].slice(0, 4)).toEqual(['Crémant Brut', '6', '750', '']);
+});
+
 test('selects all the matches of a search', async () => {
   const services = await openSheet(WITH_LIST);
   await pressControl(/Spring offer/);

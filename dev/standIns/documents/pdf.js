@@ -1,6 +1,12 @@
 import { View } from 'react-native';
 
-const FRAME_STYLE = { border: 0, height: '100%', width: '100%' };
+// The frame is transparent only while its colour scheme matches the document's.
+const FRAME_STYLE = {
+  border: 0,
+  colorScheme: 'light',
+  height: '100%',
+  width: '100%',
+};
 const PAGE_GAP = 16;
 const VIEWER_CSS = `
   body { width: auto; }

@@ -21,11 +21,13 @@ const withList = (rowCount, options) => ({
 });
 
 const pressKey = (app, key) => app.pressControl(app.t(key));
+const chooseAction = (app, kind) =>
+  app.pressControl(new RegExp(`^${app.t(`documents.actions.${kind}.title`)}`));
 const openExports = app => pressKey(app, 'build.share');
 
 async function chooseExport(app, kind) {
   await openExports(app);
-  await pressKey(app, `documents.actions.${kind}.title`);
+  await chooseAction(app, kind);
 }
 
 const openSheet = app => chooseExport(app, 'customerSheet');
@@ -108,7 +110,7 @@ export const SCENES = [
     'listProgress',
     withList(10_000),
     openListExports,
-    app => pressKey(app, 'documents.actions.workbook.title'),
+    app => chooseAction(app, 'workbook'),
     app => app.page.getByRole('progressbar').waitFor(),
   ),
 ];

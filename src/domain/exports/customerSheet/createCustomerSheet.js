@@ -37,7 +37,11 @@ function listPriceColumns({ market, tierIds, includesListPrice }, text) {
 
 const selectInteger = value => (Number.isInteger(value) ? value : null);
 
-function createProduct({ build, result }, { columns, includesDeals }, text) {
+function createProduct(
+  { build, result, isAbvAssumed },
+  { columns, includesDeals },
+  text,
+) {
   const selectPrices = prices =>
     columns.map(({ getPrice }) => getPrice(prices));
   const deals = result.ok && includesDeals ? result.deals : [];
@@ -45,7 +49,7 @@ function createProduct({ build, result }, { columns, includesDeals }, text) {
     name: getProductName(build, text),
     units: selectInteger(build.units),
     sizeMl: selectInteger(build.sizeMl),
-    abv: isDecimalText(build.abv) ? build.abv : null,
+    abv: isDecimalText(build.abv) && !isAbvAssumed ? build.abv : null,
     prices: result.ok ? selectPrices(result) : null,
     deals: deals
       .map(deal => ({ minCases: deal.minCases, prices: selectPrices(deal) }))

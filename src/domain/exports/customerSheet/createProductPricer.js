@@ -28,6 +28,7 @@ export function createProductPricer({ market, exchangeRates, rateSet, date }) {
     return {
       build: createListBuild(terms, row),
       result: { ...priceRow(row), deals: [] },
+      isAbvAssumed: row.defaultedFields.includes('abv'),
     };
   }
 
