@@ -7,6 +7,7 @@ import {
   createLibraryStorage,
   createRecordStorage,
   createSyncEngine,
+  mapInBatches,
 } from '../../../src/storage';
 import { createFakeSyncStore } from '../../../test/fakes/library/createFakeSyncStore';
 import { createStorageFake } from '../../../test/fakes/storage';
@@ -47,9 +48,10 @@ export async function importLibraryFile() {
     library: await source.readLibrary(),
     exportedAt: TIMESTAMP,
   });
+  const { library } = await decodeLibraryFile(bytes, { mapInBatches });
   const { changes } = planImport({
     currentLibrary: await destination.readLibrary(),
-    importedLibrary: decodeLibraryFile(bytes).library,
+    importedLibrary: library,
   });
   await destination.saveAtomically(changes);
   return readMergedLibrary(destination);
