@@ -8,7 +8,7 @@ async function openSyncedApp(syncAccount, market) {
   const app = await openApp({ isPro: true, syncAccount, markets: [market] });
   await app.openTab('Settings');
   await app.pressControl('Sync with iCloud', 'switch');
-  await app.page.getByText('Up to date').waitFor();
+  await app.page.getByText('Up to date', { exact: true }).waitFor();
   return app;
 }
 

@@ -21,7 +21,7 @@ const PROBLEMS = ['newerSchema', 'corrupt', 'downloading'];
  *
  * A snapshot is an immutable file that holds one partition and is named by its
  * digest and its device. A device deletes only its own snapshots, and only
- * when it has just merged them and the cloud holds their replacement.
+ * when it has just read them and the cloud holds their replacement.
  */
 export function createSyncEngine({ records, libraryStorage, syncStore }) {
   const partitions = createPartitions({ records, libraryStorage });
@@ -42,9 +42,13 @@ export function createSyncEngine({ records, libraryStorage, syncStore }) {
     return deviceIdDocument.readValue();
   }
 
+  function isOwnSnapshot(name) {
+    return parseSnapshotName(name).deviceId === getDeviceId();
+  }
+
   function isOutdatedOwnSnapshot(name, digests) {
-    const { partition, digest, deviceId } = parseSnapshotName(name);
-    return deviceId === getDeviceId() && digest !== digests.get(partition);
+    const { partition, digest } = parseSnapshotName(name);
+    return isOwnSnapshot(name) && digest !== digests.get(partition);
   }
 
   /** Merges all of a snapshot or none of it. Returns 'merged' or a problem. */
@@ -125,10 +129,12 @@ export function createSyncEngine({ records, libraryStorage, syncStore }) {
     return digests;
   }
 
-  async function deleteOutdatedSnapshots(outcomes, digests, assertEnabled) {
+  async function deleteReplacedSnapshots(outcomes, digests, assertEnabled) {
     for (const [name, outcome] of [...outcomes]) {
-      const wasRead = outcome === 'merged' || outcome === 'corrupt';
-      if (wasRead && isOutdatedOwnSnapshot(name, digests)) {
+      const isReplaced =
+        (outcome === 'merged' && isOutdatedOwnSnapshot(name, digests)) ||
+        (outcome === 'corrupt' && isOwnSnapshot(name));
+      if (isReplaced) {
         assertEnabled();
         await syncStore.deleteSnapshot(name);
         outcomes.delete(name);
@@ -158,7 +164,7 @@ export function createSyncEngine({ records, libraryStorage, syncStore }) {
       const outcomes = await pullChanges(assertEnabled);
       try {
         const digests = await pushChanges(outcomes, assertEnabled);
-        await deleteOutdatedSnapshots(outcomes, digests, assertEnabled);
+        await deleteReplacedSnapshots(outcomes, digests, assertEnabled);
       } finally {
         saveMergedNames(outcomes);
       }

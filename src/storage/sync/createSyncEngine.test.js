@@ -179,6 +179,22 @@ describe('faults', () => {
     expect(cloudFiles.get(FOREIGN_NAME)).toBe(text);
   });
 
+  test('turning sync off and on repairs a damaged snapshot of the device', async () => {
+    const { cloudFiles, phone, tablet } = createDevicePair();
+    [phone, tablet].forEach(device => saveSupplier(device, 'a'));
+    await phone.synchronize();
+    const [phoneSnapshotName] = cloudFiles.keys();
+    await synchronizeInOrder(tablet, phone);
+    cloudFiles.set(phoneSnapshotName, '');
+
+    await phone.stores.sync.getState().setSyncOn(false);
+    await phone.stores.sync.getState().setSyncOn(true);
+
+    const newDevice = createDevice({ cloudFiles });
+    expect((await newDevice.synchronize()).status).toBe('synced');
+    expect(listSupplierNames(newDevice)).toEqual(['a']);
+  });
+
   test('an emptied cloud is filled again', async () => {
     const { cloudFiles, phone, tablet } = createDevicePair();
     saveSupplier(phone, 'a');
