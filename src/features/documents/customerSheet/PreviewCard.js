@@ -120,5 +120,5 @@ const useStyles = createStylesHook(colors => ({
     columnGap: spacing.md,
     rowGap: spacing.sm,
   },
-  figure: { alignItems: 'flex-start', gap: 2, minWidth: 88, maxWidth: '100%' },
+  figure: { alignItems: 'flex-start', gap: 2, minWidth: 140, maxWidth: '100%' },
 }));
