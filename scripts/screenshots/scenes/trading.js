@@ -210,6 +210,14 @@ export const SCENES = [
   { name: 'supplierSheetEmpty', options: PRO, prepare: openSupplierSheet },
   { name: 'suppliers', options: SUPPLIERS, prepare: openSuppliers },
   {
+    name: 'suppliersEmpty',
+    options: PRO,
+    async prepare(app) {
+      await app.openTab('Lists');
+      await pressMatch(app, `^${app.t('suppliers.title')}`);
+    },
+  },
+  {
     name: 'supplierEditor',
     options: SUPPLIERS,
     async prepare(app) {
