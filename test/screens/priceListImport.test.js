@@ -64,6 +64,13 @@ describe('sources', () => {
     expect(screen.getByText('Spring offer')).toBeOnTheScreen();
   });
 
+  test('reads a file that is dropped on the window, and deletes the copy', async () => {
+    const { fileDrops, files } = await renderApp(OPTIONS);
+    await act(async () => fileDrops.dropFile(files.addFile(createFile(LINES))));
+    expect(await screen.findByText('Check the columns')).toBeOnTheScreen();
+    expect(files.listUris()).toEqual([]);
+  });
+
   test('prices pasted text', async () => {
     await openImport();
     enterText('Price list text', 'Rioja Crianza 12x75cl £60.00');

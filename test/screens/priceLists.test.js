@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { UK_MARKET } from '../helpers/examples';
 import { addPriceList } from '../helpers/priceLists';
 import {
@@ -86,6 +86,17 @@ test('opens a row as a build with the same price', async () => {
   expect(
     screen.getByRole('button', { name: 'Copy shelf price, £11.81' }),
   ).toBeOnTheScreen();
+});
+
+test('gives an error row a context menu without build actions', async () => {
+  await openList();
+  const menu = screen
+    .getAllByTestId('contextMenu')
+    .find(view => within(view).queryByText('Barolo Riserva'));
+  expect(menu.props.actions.map(action => action.title)).toEqual([
+    'Edit row',
+    'Remove row',
+  ]);
 });
 
 test('asks for an exchange rate after a move to another currency, then reprices', async () => {

@@ -87,6 +87,24 @@ export const SCENES = [
   },
   { name: 'preview', options: PRO, prepare: openPreview },
   {
+    name: 'previewSkipped',
+    options: PRO,
+    prepare: runSteps(openPreview, app =>
+      app.pressControl(
+        app.t('priceLists.import.filters.skipped', { number: 3 }),
+        'checkbox',
+      ),
+    ),
+  },
+  {
+    name: 'previewEmpty',
+    options: PRO,
+    prepare: runSteps(
+      importLines(['Wine,Price', 'Total,90']),
+      press('priceLists.import.preview'),
+    ),
+  },
+  {
     name: 'rowEditor',
     options: PRO,
     prepare: runSteps(openPreview, pressRow(/Sancerre Magnum/)),

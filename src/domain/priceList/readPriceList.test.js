@@ -1,4 +1,4 @@
-import { zipSync } from 'fflate';
+import { strFromU8, unzipSync, zipSync } from 'fflate';
 import fs from 'fs';
 import Papa from 'papaparse';
 import path from 'path';
@@ -101,9 +101,9 @@ describe('the sample list gives the same products', () => {
 });
 
 describe('workbook cells', () => {
-  function writeWorksheet(worksheet) {
+  function writeWorksheet(worksheet, options) {
     const workbook = XLSX.utils.book_new(worksheet, 'List');
-    return new Uint8Array(XLSX.write(workbook, { type: 'array' }));
+    return new Uint8Array(XLSX.write(workbook, { type: 'array', ...options }));
   }
 
   test('reads a strength that is formatted as a percentage', async () => {
@@ -113,6 +113,20 @@ describe('workbook cells', () => {
     ]);
     const { rows } = await readPriceList(writeWorksheet(worksheet));
     expect(rows[0].abv).toBe('12.5');
+  });
+
+  test('reads rich text that follows an empty text element', async () => {
+    const worksheet = XLSX.utils.aoa_to_sheet([
+      ['Wine', 'Price'],
+      ['Côte Brune', 96],
+    ]);
+    const entries = unzipSync(writeWorksheet(worksheet, { bookSST: true }));
+    const strings = strFromU8(entries['xl/sharedStrings.xml']);
+    entries['xl/sharedStrings.xml'] = encode(
+      strings.replace('<t>Côte Brune</t>', '<t></t><r><t>Côte Blonde</t></r>'),
+    );
+    const { rows } = await readPriceList(zipSync(entries));
+    expect(rows[0].name).toBe('Côte Blonde');
   });
 
   test('repeats a name that is merged over two formats', async () => {

@@ -1,16 +1,13 @@
+import { normalizeText } from '../text';
+
 const NON_ASCII = /[^\t-~]/;
-const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const APOSTROPHES = /[’‘`´]/g;
 
 /** Returns `text` in lower case without diacritics, for matching and search. */
 export function foldText(text) {
-  const lowerText = text.toLowerCase();
-  return NON_ASCII.test(lowerText)
-    ? lowerText
-        .normalize('NFD')
-        .replace(COMBINING_MARKS, '')
-        .replace(APOSTROPHES, "'")
-    : lowerText;
+  return NON_ASCII.test(text)
+    ? normalizeText(text).replace(APOSTROPHES, "'")
+    : text.toLowerCase();
 }
 
 /** Returns a pattern that matches any of the `|`-separated alternatives as whole words. */

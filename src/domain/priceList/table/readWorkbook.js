@@ -1,6 +1,11 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { SSF, read } from 'xlsx';
-import { MAX_EXPANDED_BYTES, MAX_TABLE_ROWS, PriceListError } from '../limits';
+import {
+  MAX_EXPANDED_BYTES,
+  MAX_PRODUCT_ROWS,
+  MAX_TABLE_ROWS,
+  PriceListError,
+} from '../limits';
 import { createSheet } from './sheet';
 
 const READ_OPTIONS = {
@@ -88,6 +93,11 @@ function convertWorksheet(worksheet, name) {
   return createSheet(grid, name);
 }
 
+// SheetJS sets '!fullref' only for a sheet that declares its dimensions.
+const mayBeTruncated = worksheet =>
+  Boolean(worksheet['!fullref']) ||
+  worksheet['!data']?.length > MAX_PRODUCT_ROWS;
+
 function readVisibleSheets(data, options) {
   const workbook = read(data, { ...READ_OPTIONS, ...options });
   const names = workbook.SheetNames.filter(
@@ -98,7 +108,7 @@ function readVisibleSheets(data, options) {
   }
   return {
     sheets: names.map(name => convertWorksheet(workbook.Sheets[name], name)),
-    isTruncated: names.some(name => workbook.Sheets[name]['!fullref']),
+    isTruncated: names.some(name => mayBeTruncated(workbook.Sheets[name])),
   };
 }
 

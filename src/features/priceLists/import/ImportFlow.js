@@ -26,7 +26,9 @@ function ProgressStep({ progress, onCancel }) {
   );
 }
 
-function ReviewSteps({ source, market }) {
+function ReviewSteps({ source, initialMarket }) {
+  // The draft's amounts are in this market's currency, so it does not follow the side column.
+  const [market] = useState(initialMarket);
   const exchangeRates = useAppStore(
     'exchangeRates',
     state => state.exchangeRates,
@@ -87,7 +89,7 @@ export function ImportFlow({ market, file, image }) {
   }, [file, image, readers, runTask]);
 
   if (source) {
-    return <ReviewSteps source={source} market={market} />;
+    return <ReviewSteps source={source} initialMarket={market} />;
   }
   if (task) {
     return <ProgressStep onCancel={cancelTask} />;

@@ -8,6 +8,8 @@ import {
   Screen,
 } from '../../../components';
 import { isMappingComplete, listColumns } from '../../../domain/priceList';
+import { getMarketName } from '../../../domain/pricing';
+import { useTextContext } from '../../../i18n';
 import { TermsForm } from '../terms/TermsForm';
 import { ColumnsCard } from './ColumnsCard';
 import { DefaultsCard, areDefaultsValid } from './DefaultsCard';
@@ -53,7 +55,8 @@ export function MappingStep({
   onEdit,
   onContinue,
 }) {
-  const { t } = useTranslation();
+  const text = useTextContext();
+  const { t } = text;
   const { defaults, layout, mapping, terms } = draft;
   const mergeInto = key => fields =>
     onEdit(current => ({ ...current, [key]: { ...current[key], ...fields } }));
@@ -68,7 +71,9 @@ export function MappingStep({
   return (
     <Screen
       title={t('priceLists.import.mappingTitle')}
-      subtitle={t('priceLists.import.steps.mapping')}
+      subtitle={t('priceLists.import.steps.mapping', {
+        market: getMarketName(context.market, text),
+      })}
       footer={
         <Button
           label={t('priceLists.import.preview')}

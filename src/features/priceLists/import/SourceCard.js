@@ -1,4 +1,5 @@
-import { Card, ChoiceInput, LabeledInput } from '../../../components';
+import { useNavigation } from '@react-navigation/native';
+import { Button, Card, ChoiceInput, LabeledInput } from '../../../components';
 import { useTextContext } from '../../../i18n';
 import { useAppStore } from '../../../stores/AppContext';
 import { describeSupplierTerms } from '../../suppliers/describeSupplierTerms';
@@ -9,6 +10,7 @@ import { selectLayout, selectSupplier } from './importDraft';
 export function SourceCard({ draft, layouts, context, onEdit }) {
   const text = useTextContext();
   const { t } = text;
+  const navigation = useNavigation();
   const suppliers = useAppStore('suppliers', state => state.suppliers);
   const supplierOptions = suppliers.map(supplier => ({
     value: supplier.id,
@@ -48,6 +50,15 @@ export function SourceCard({ draft, layouts, context, onEdit }) {
           value={draft.supplier?.id ?? null}
           hint={t(`priceLists.import.${supplierHintKey}`)}
           onChange={changeSupplier}
+        />
+      )}
+      {suppliers.length === 0 && (
+        <Button
+          label={t('priceLists.import.addSupplier')}
+          icon="plus"
+          variant="secondary"
+          isCompact
+          onPress={() => navigation.navigate('SupplierEditor')}
         />
       )}
       {layouts.length > 1 && (

@@ -81,9 +81,9 @@ export function PricedList({ list, market, terms, entries }) {
       isScrollable={false}
       isFullWidth
     >
-      {/* The key restarts the table from its top when the order changes. */}
       <RowTable
-        key={view.sortOrder}
+        query={view.query}
+        sortOrder={view.sortOrder}
         entries={visibleEntries}
         terms={terms}
         isPriced

@@ -7,7 +7,7 @@ import { useTextContext } from '../../../i18n';
 import { spacing } from '../../../theme';
 import { describePrices, describeRow } from './describeRow';
 import { RowValue } from './RowValue';
-import { getColumnStyle } from './tableColumns';
+import { DETAIL_COLUMNS, getColumnStyle } from './tableColumns';
 
 const SEPARATOR = ' · ';
 
@@ -27,24 +27,28 @@ function ProductName({ row, result }) {
   );
 }
 
+function DetailLine({ values }) {
+  const knownValues = values.filter(value => !value.isUnknown);
+  return knownValues.length === 0 ? null : (
+    <AppText variant="caption" color="secondaryText">
+      {knownValues.map((value, index) => (
+        <Fragment key={index}>
+          {index > 0 && SEPARATOR}
+          <RowValue value={value} />
+        </Fragment>
+      ))}
+    </AppText>
+  );
+}
+
 function StackedRow({ row, result, values, badge }) {
   const { t } = useTextContext();
-  const { pack, abv, type, origin, cost } = values;
-  const details = result ? [pack, abv, type] : [pack, abv, type, origin];
+  const { cost } = values;
   return (
     <>
       <View style={styles.product}>
         <ProductName row={row} result={result} />
-        <AppText variant="caption" color="secondaryText">
-          {details
-            .filter(value => !value.isUnknown)
-            .map((value, index) => (
-              <Fragment key={index}>
-                {index > 0 && SEPARATOR}
-                <RowValue value={value} />
-              </Fragment>
-            ))}
-        </AppText>
+        <DetailLine values={DETAIL_COLUMNS.map(key => values[key])} />
         {result && (
           <AppText variant="caption" color="secondaryText">
             {t('priceLists.costLine', { cost: cost.text, unit: cost.caption })}
@@ -72,6 +76,11 @@ function TableRow({ row, result, values, badge, columns }) {
     <>
       <View style={styles.product}>
         <ProductName row={row} result={result} />
+        <DetailLine
+          values={DETAIL_COLUMNS.filter(key => !columns.includes(key)).map(
+            key => values[key],
+          )}
+        />
         <RateBadge badge={badge} />
       </View>
       {columns.map((key, index) => (

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components';
@@ -45,8 +45,9 @@ function TableHeader({ columns, isPriced, terms }) {
 
 /**
  * The rows of a price list: stacked on a phone, and in columns on a wide window.
- * `entries` are `{ row, result, isSkipped }`, and `children` scroll above them.
- * `listActions(row)` returns the row's context menu.
+ * `entries` are `{ row, result, isSkipped }`, and `children` go above them.
+ * `listActions(row)` returns the row's context menu. A new `query` or `sortOrder`
+ * restarts the table from its top.
  */
 export function RowTable({
   entries,
@@ -54,14 +55,18 @@ export function RowTable({
   isPriced,
   listActions,
   onPressRow,
+  query,
+  sortOrder,
   children,
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isDesktop, isLargeText, isWide } = useLayout();
+  const listRef = useRef(null);
+  const { isLargeText } = useLayout();
+  const [tableWidth, setTableWidth] = useState(0);
   const columns = useMemo(
-    () => selectColumns({ isDesktop, isLargeText, isPriced, isWide }),
-    [isDesktop, isLargeText, isPriced, isWide],
+    () => (isLargeText ? null : selectColumns({ isPriced, tableWidth })),
+    [isLargeText, isPriced, tableWidth],
   );
   const renderItem = useCallback(
     ({ item }) => (
@@ -76,30 +81,44 @@ export function RowTable({
     [columns, listActions, onPressRow, terms],
   );
   const hasProducts = entries.length > 0 && !entries[0].isSkipped;
+  const header = (
+    <>
+      <View style={styles.introduction}>{children}</View>
+      {hasProducts && (
+        <TableHeader columns={columns} isPriced={isPriced} terms={terms} />
+      )}
+    </>
+  );
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
 
   return (
-    <FlashList
-      data={entries}
-      keyExtractor={getKey}
-      getItemType={getItemType}
-      renderItem={renderItem}
-      maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      ListHeaderComponent={
-        <>
-          <View style={styles.introduction}>{children}</View>
-          {hasProducts && (
-            <TableHeader columns={columns} isPriced={isPriced} terms={terms} />
-          )}
-        </>
-      }
-      ListEmptyComponent={
-        <AppText color="secondaryText" style={styles.empty}>
-          {t('common.noMatches')}
-        </AppText>
-      }
-    />
+    <View
+      style={styles.fill}
+      onLayout={event => setTableWidth(event.nativeEvent.layout.width)}
+    >
+      {/* Where there is room for columns, their labels stay in view. */}
+      {columns && header}
+      <FlashList
+        key={sortOrder}
+        ref={listRef}
+        data={entries}
+        keyExtractor={getKey}
+        getItemType={getItemType}
+        renderItem={renderItem}
+        maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={columns ? null : header}
+        ListEmptyComponent={
+          <AppText color="secondaryText" style={styles.empty}>
+            {t('common.noMatches')}
+          </AppText>
+        }
+      />
+    </View>
   );
 }
 
