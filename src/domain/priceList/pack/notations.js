@@ -18,7 +18,7 @@ const UNIT = `[ -]?(${UNIT_SOURCE})(?![a-wyz']|x[a-z])\\.?`;
 const END = '(?!\\d|[.,]\\d| ?(?:[%°]|y(?:o|rs?|ears?)?\\b|ann?[oi]?s?\\b))';
 const BOTTLES = `(?: ?(?:${BOTTLE_SOURCE})\\.?)`;
 const CASE_WORDS =
-  'owc|occ|ocb|ogb|cbo|ctn|neutre|cases?|cs|pack|caja|caisse|cartone?|karton|kiste|cassa|cart|conf|c\\.o\\.';
+  'owc|occ|ocb|ogb|cbo|cb|ctn?|neutre|cases?|cs|pack|caja|caisse|cartone?|karton|kiste|cassa|cart|conf|c\\.o\\.';
 const MAX_MULTIPACK_ML = 500;
 
 const convert = (figure, unit) => convertMeasure(figure, normalizeUnit(unit));
@@ -69,6 +69,8 @@ export const NOTATIONS = [
     `${COUNT}${BOTTLES}? ?[x/] ?${FIGURE}${UNIT}`,
     readCountedMeasure,
   ),
+  // 12-750ml, only at the start: after a name, 12 can be an age.
+  createNotation(/^\d+-/, `^(\\d{1,2})-${FIGURE}${UNIT}`, readCountedMeasure),
   // 75cl x 6
   createNotation(
     /x ?\d/,
@@ -120,13 +122,13 @@ export const NOTATIONS = [
   // OWC6, case of 6, caja de 12; short codes take no space: OC/12, CC6, C/6.
   createNotation(
     /\d/,
-    `(?<![a-z'])(?:(?:${CASE_WORDS})[ :/(-]{0,2}(?:(?:of|de|da|di|x) ?)?|box of |(?:oc|cb|cc|ct|co)[x/-]?|c/)(\\d{1,3})${END}`,
+    `(?<![a-z'])(?:(?:${CASE_WORDS})[ :/(-]{0,2}(?:(?:of|de|da|di|x) ?)?|box of |(?:oc|cc|co)[x/-]?|c/)(\\d{1,3})${END}`,
     readCount,
   ),
   // 6-pack, 12pk, 6er, 12/cs, 6 bottles
   createNotation(
     /\d/,
-    `${COUNT}(?:er\\b(?! cru)(?<!\\b1er)|[ -]?(?:packs?|pk|uds)\\b| ?(?:/|per )(?:case|cs)\\b|(?<!\\d{3})(?= ?(?:bottles|bouteilles|botellas|bottiglie|flaschen|btl?e?s|blles|magnums)\\b))`,
+    `${COUNT}(?:er\\b(?! cru)(?<!\\b1er)|[ -]?(?:packs?|pk|uds)\\b| ?(?:/|per )(?:case|cs)\\b|(?<!\\d{3})(?= ?(?:bottles|bouteilles|botellas|bottiglie|flaschen|fl(?!\\.? ?oz)|btl?e?s|blles|magnums)\\b))`,
     readCount,
   ),
   // de 1 Mag, 3 x magnum. Elsewhere, a number before a format can be a vintage.
