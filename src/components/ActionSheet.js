@@ -11,7 +11,6 @@ export function ActionSheet({ actions, ...sheetProps }) {
           <ListRow
             key={rowProps.title}
             {...rowProps}
-            aria-label={rowProps.title}
             titleColor={isDestructive ? 'danger' : 'text'}
             hasDivider={index > 0}
             onPress={() => {
