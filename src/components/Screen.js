@@ -32,6 +32,7 @@ export function Screen({
 
   return (
     <View
+      testID="screen"
       inert={!isFocused}
       style={[
         styles.screen,

@@ -130,7 +130,9 @@ export const SCENES = [
     options: UK_EXAMPLE,
     async prepare(app) {
       await addStep(app);
-      await app.pressControl(app.t('pricing.stepKinds.markup'));
+      await app.pressControl(
+        new RegExp(`^${app.t('pricing.stepKinds.markup')}`),
+      );
       await app.enterText(app.t('marketEditor.amount'), '25');
     },
   },

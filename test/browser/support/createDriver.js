@@ -1,3 +1,4 @@
+import fs from 'fs';
 import { createI18n } from '../../../src/i18n/createI18n';
 
 /** Returns the actions of a user on `page`, and `t` for the page's language. */
@@ -25,6 +26,19 @@ export function createDriver(page, language = 'en') {
         await enterText(t('common.search'), optionLabel);
       }
       await selectOption(optionLabel);
+    },
+
+    /** Returns the text of the screen on top, without the screens under it. */
+    readScreenText: () =>
+      page.locator('[data-testid="screen"]:not([inert])').innerText(),
+
+    /** Runs `startDownload` and resolves to the bytes of the file that it shares. */
+    async downloadFile(startDownload) {
+      const [download] = await Promise.all([
+        page.waitForEvent('download'),
+        startDownload(),
+      ]);
+      return fs.readFileSync(await download.path());
     },
 
     /** Switches a stand-in to another outcome, as the panel does. */
