@@ -4,6 +4,7 @@
 require('../registerBabel');
 
 const fs = require('fs');
+const os = require('os');
 const path = require('path');
 const { parseArgs } = require('util');
 const { launchBrowser } = require('../../test/browser/support/launchBrowser');
@@ -32,6 +33,18 @@ function listScenes(pattern) {
     .filter(scene => new RegExp(pattern).test(scene.name));
 }
 
+async function drainQueue(browser, queue) {
+  while (queue.length > 0) {
+    const job = queue.shift();
+    const name = path.join(job.variant, job.scene.name);
+    const outputPath = path.join(OUTPUT_DIRECTORY, `${name}.png`);
+    for (const problem of await captureScene(browser, { ...job, outputPath })) {
+      console.error(`${name}: ${problem}`);
+      process.exitCode = 1;
+    }
+  }
+}
+
 async function captureScreenshots() {
   const { values } = parseArgs({
     options: {
@@ -42,25 +55,16 @@ async function captureScreenshots() {
   });
   await startServers();
   const browser = await launchBrowser();
-  for (const scene of listScenes(values.only)) {
-    for (const variant of values.variants.split(',')) {
-      const outputPath = path.join(
-        OUTPUT_DIRECTORY,
-        variant,
-        `${scene.name}.png`,
-      );
-      const problems = await captureScene(browser, {
-        scene,
-        variant,
-        outputPath,
-        isTall: values.tall,
-      });
-      for (const problem of problems) {
-        console.error(`${variant}/${scene.name}: ${problem}`);
-        process.exitCode = 1;
-      }
-    }
-  }
+  const queue = listScenes(values.only).flatMap(scene =>
+    values.variants
+      .split(',')
+      .map(variant => ({ scene, variant, isTall: values.tall })),
+  );
+  await Promise.all(
+    Array.from({ length: os.availableParallelism() }, () =>
+      drainQueue(browser, queue),
+    ),
+  );
   await browser.close();
   stopServers();
   console.log(`Screenshots are in ${OUTPUT_DIRECTORY}`);
