@@ -7,8 +7,8 @@ import { DevApp } from './DevApp';
 import { createControls } from './panel/createControls';
 import { HOST_PORT } from './ports.json';
 import { createBillingStandIn } from './standIns/billing';
-import { createLibraryStandIns } from './standIns/library';
-import { createRatesStandIns } from './standIns/rates';
+import { createEndpointsStandIn } from './standIns/endpoints';
+import { createSyncStoreStandIn } from './standIns/syncStore';
 
 // The Android emulator reaches the computer's loopback interface at 10.0.2.2.
 const hostName = Platform.OS === 'android' ? '10.0.2.2' : 'localhost';
@@ -23,8 +23,8 @@ const context = {
 const services = {
   ...realServices,
   billing: createBillingStandIn(context),
-  ...createLibraryStandIns(context),
-  ...createRatesStandIns(context),
+  endpoints: createEndpointsStandIn(context),
+  syncStore: createSyncStoreStandIn(context),
 };
 
 AppRegistry.registerComponent(appName, () => () => (

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { createSyncHandler } from '../syncHost/createSyncHandler';
+import { createSyncHandler } from './syncHost';
 import { handleEcbRequest } from './ecbHost';
 import { handleRateSetRequest } from './rateSetHost';
 

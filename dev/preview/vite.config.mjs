@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig, transformWithOxc } from 'vite';
+import { inlineRequirePlugin } from './inlineRequirePlugin.mjs';
 
 const resolvePath = path => fileURLToPath(new URL(path, import.meta.url));
 
@@ -24,7 +25,7 @@ const jsxInJsPlugin = {
 export default defineConfig(({ mode }) => ({
   root: resolvePath('.'),
   cacheDir: resolvePath('../../.cache/vite'),
-  plugins: [jsxInJsPlugin],
+  plugins: [jsxInJsPlugin, inlineRequirePlugin],
   define: { global: 'globalThis', __DEV__: String(mode === 'development') },
   resolve: {
     alias: { 'react-native': 'react-native-web' },

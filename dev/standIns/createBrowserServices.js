@@ -1,15 +1,18 @@
 import { createLinks } from '../../src/services/links';
 import { createBillingStandIn } from './billing';
+import { createCameraStandIn } from './camera';
 import { createClockStandIn } from './clock';
 import { ContextMenuView } from './ContextMenuView';
-import { createDocumentsStandIns } from './documents';
+import { createEndpointsStandIn } from './endpoints';
 import { createFileDropsStandIn } from './fileDrops';
-import { createLibraryStandIns } from './library';
-import { createListsStandIns } from './lists';
+import { createFilesStandIn } from './files';
 import { createLocaleStandIn } from './locale';
 import { createMenusStandIn } from './menus';
-import { createRatesStandIns } from './rates';
+import { createPdfStandIn, createPrinterStandIn } from './pdf';
+import { createShareStandIn } from './share';
 import { createStorageStandIn } from './storage';
+import { createSyncStoreStandIn } from './syncStore';
+import { createTextReaderStandIn } from './textReader';
 
 /** Returns a browser stand-in for every service. */
 export function createBrowserServices({
@@ -28,26 +31,29 @@ export function createBrowserServices({
       },
     },
     billing: createBillingStandIn(context),
+    camera: createCameraStandIn(),
     clipboard: {
       copyText: text => navigator.clipboard.writeText(text),
-      readText: () => navigator.clipboard.readText(),
     },
     clock: createClockStandIn(date),
     ContextMenuView,
+    endpoints: createEndpointsStandIn(context),
     fileDrops: createFileDropsStandIn(),
+    files: createFilesStandIn(),
     links: {
       ...createLinks(),
       openSystemSettings: async () => console.info('Open system settings'),
     },
     locale: createLocaleStandIn(),
     menus: createMenusStandIn(),
+    pdf: createPdfStandIn(controls),
+    printer: createPrinterStandIn(),
+    share: createShareStandIn(controls),
     storage,
+    syncStore: createSyncStoreStandIn(context),
+    textReader: createTextReaderStandIn(),
     widgets: {
       updateWidget: async payload => console.info('Widget payload', payload),
     },
-    ...createDocumentsStandIns(context),
-    ...createLibraryStandIns(context),
-    ...createListsStandIns(context),
-    ...createRatesStandIns(context),
   };
 }

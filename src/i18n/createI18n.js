@@ -1,5 +1,6 @@
 import { createInstance } from 'i18next';
-import { TRANSLATIONS } from './translations';
+import en from './en.json';
+import es from './es.json';
 
 /** Returns an i18next instance that is ready to use, fixed to `language`. */
 export function createI18n(language) {
@@ -9,8 +10,8 @@ export function createI18n(language) {
     fallbackLng: 'en',
     initAsync: false,
     resources: {
-      en: { translation: TRANSLATIONS.en },
-      es: { translation: TRANSLATIONS.es },
+      en: { translation: en },
+      es: { translation: es },
     },
     // Text components render no markup, and each export escapes its own output.
     interpolation: { escapeValue: false },

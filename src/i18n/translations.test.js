@@ -1,4 +1,5 @@
-import { TRANSLATIONS } from './translations';
+import en from './en.json';
+import es from './es.json';
 
 /** Returns `[key, sorted placeholder names]` for each string in `tree`. */
 function listPlaceholders(tree, prefix = '') {
@@ -9,8 +10,8 @@ function listPlaceholders(tree, prefix = '') {
   );
 }
 
-const english = Object.fromEntries(listPlaceholders(TRANSLATIONS.en));
-const spanish = Object.fromEntries(listPlaceholders(TRANSLATIONS.es));
+const english = Object.fromEntries(listPlaceholders(en));
+const spanish = Object.fromEntries(listPlaceholders(es));
 
 test('English and Spanish have the same keys', () => {
   expect(Object.keys(spanish).sort()).toEqual(Object.keys(english).sort());

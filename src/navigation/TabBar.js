@@ -13,7 +13,7 @@ export function TabBar({ activeName, onSelect }) {
   const insets = useSafeAreaInsets();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {TAB_ROUTES.map(({ name, icon, activeIcon }) => {
+      {TAB_ROUTES.map(({ name, icon }) => {
         const isActive = name === activeName;
         const color = isActive ? 'accentText' : 'text';
         return (
@@ -26,7 +26,11 @@ export function TabBar({ activeName, onSelect }) {
             style={styles.tab}
           >
             {isActive && <View style={styles.indicator} />}
-            <Icon name={isActive ? activeIcon : icon} size={23} color={color} />
+            <Icon
+              name={isActive ? icon : `${icon}-outline`}
+              size={23}
+              color={color}
+            />
             <AppText
               variant="small"
               color={color}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Comparison } from '../features/compare/Comparison';
-import { BuildToolGate } from '../features/trading/BuildToolGate';
+import { BuildToolGate } from '../features/build/BuildToolGate';
 
 export function CompareScreen() {
   const { t } = useTranslation();

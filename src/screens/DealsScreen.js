@@ -1,7 +1,7 @@
 import { Screen } from '../components';
 import { DealsEditor } from '../features/deals/DealsEditor';
-import { BuildToolGate } from '../features/trading/BuildToolGate';
-import { describeBuildInMarket } from '../features/trading/describeBuild';
+import { BuildToolGate } from '../features/build/BuildToolGate';
+import { describeBuildInMarket } from '../features/build/describeBuild';
 import { useTextContext } from '../i18n';
 import { useAppStore } from '../stores/AppContext';
 

@@ -1,8 +1,8 @@
 import { Screen } from '../components';
 import { TargetSolver } from '../features/target/TargetSolver';
-import { BuildToolGate } from '../features/trading/BuildToolGate';
-import { describeBuildInMarket } from '../features/trading/describeBuild';
-import { NoPriceView } from '../features/trading/NoPriceView';
+import { BuildToolGate } from '../features/build/BuildToolGate';
+import { describeBuildInMarket } from '../features/build/describeBuild';
+import { NoPriceView } from '../features/build/NoPriceView';
 import { useTextContext } from '../i18n';
 import { useAppStore } from '../stores/AppContext';
 

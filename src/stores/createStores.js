@@ -1,28 +1,35 @@
 import { createRecordStorage } from '../storage';
 import { createBuildStore } from './createBuildStore';
 import { createCalendarStore } from './createCalendarStore';
+import { createExchangeRatesStore } from './createExchangeRatesStore';
 import { createMarketsStore } from './createMarketsStore';
+import { createPriceListsStore } from './createPriceListsStore';
 import { createPricingStore } from './createPricingStore';
 import { createProStore } from './createProStore';
-import { createLibraryStores, createSyncStores } from './library';
-import { createListsStores } from './lists';
-import { createRatesStores } from './rates';
-import { createTradingStores } from './trading';
+import { createRatesStore } from './createRatesStore';
+import { createSettingsStore } from './createSettingsStore';
+import { createStorageFaultsStore } from './createStorageFaultsStore';
+import { createSuppliersStore } from './createSuppliersStore';
+import { createHistoryStore } from './history/createHistoryStore';
+import { createLibraryStores } from './library/createLibraryStores';
 
 /** Creates every store. A store may use only the stores created before it. */
 export function createStores(services) {
   const stores = {};
   const context = { services, records: createRecordStorage(services), stores };
 
-  Object.assign(stores, createLibraryStores(context));
-  Object.assign(stores, createRatesStores(context));
+  stores.storageFaults = createStorageFaultsStore(context);
+  stores.settings = createSettingsStore(context);
+  stores.rates = createRatesStore(context);
+  stores.exchangeRates = createExchangeRatesStore(context);
   stores.calendar = createCalendarStore(context);
   stores.pro = createProStore(context);
   stores.markets = createMarketsStore(context);
   stores.build = createBuildStore(context);
   stores.pricing = createPricingStore(context);
-  Object.assign(stores, createTradingStores(context));
-  Object.assign(stores, createListsStores(context));
-  Object.assign(stores, createSyncStores(context));
+  stores.suppliers = createSuppliersStore(context);
+  stores.history = createHistoryStore(context);
+  stores.priceLists = createPriceListsStore(context);
+  Object.assign(stores, createLibraryStores(context));
   return stores;
 }

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
-import { NETWORK_WAIT, setUpHosts } from '../fakes/rates/setUpHosts';
+import { NETWORK_WAIT, setUpHosts } from '../helpers/setUpHosts';
 import { NEW_YORK_EXAMPLE } from '../helpers/examples';
 import { pressControl, renderApp } from '../helpers/renderApp';
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { bundledRateSet } from '../../src/domain/rates';
-import { NETWORK_WAIT, setUpHosts } from '../fakes/rates/setUpHosts';
+import { NETWORK_WAIT, setUpHosts } from '../helpers/setUpHosts';
 import { UK_EXAMPLE } from '../helpers/examples';
 import { openTab, renderApp } from '../helpers/renderApp';
 

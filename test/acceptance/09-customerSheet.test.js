@@ -3,7 +3,7 @@ import { readAllText, readCsv } from '../helpers/documents';
 import { NEW_YORK_EXAMPLE } from '../helpers/examples';
 import { addPriceList } from '../helpers/priceLists';
 import { pressControl, renderApp } from '../helpers/renderApp';
-import { createSupplier } from '../../src/stores/trading/createSuppliersStore';
+import { createSupplier } from '../../src/stores/createSuppliersStore';
 
 async function openCustomerSheet() {
   await pressControl('Share or print');

@@ -1,5 +1,5 @@
 /** A store whose replies a test sets. `pushState` is an approval or a refund. */
-export function createBillingFake({ isPro = false } = {}) {
+export function createFakeBilling({ isPro = false } = {}) {
   const listeners = new Set();
   let status = { state: isPro ? 'owned' : 'notOwned', price: '$49.99' };
   let purchaseOutcome = 'purchased';

@@ -1,7 +1,7 @@
 export const TEST_DATE = '2027-01-15';
 
 /** A clock that stands still at noon, local time, on `date`. */
-export function createClockFake(date = TEST_DATE) {
+export function createFakeClock(date = TEST_DATE) {
   let now = new Date(`${date}T12:00:00`);
   return {
     getNow: () => now,

@@ -1,13 +1,15 @@
-import { createBillingFake } from './billing';
-import { createClockFake } from './clock';
+import { createFakeBilling } from './billing';
+import { createFakeCamera } from './camera';
+import { createFakeClock } from './clock';
 import { createDesktopFakes } from './desktop';
 import { createDocumentsFakes } from './documents';
-import { createLibraryFakes } from './library';
-import { createListsFakes } from './lists';
-import { createRatesFakes } from './rates';
-import { createStorageFake } from './storage';
+import { createFakeEndpoints } from './endpoints';
+import { createFakeFiles } from './files';
+import { createFakeStorage } from './storage';
+import { createFakeSyncStore } from './syncStore';
+import { createFakeTextReader } from './textReader';
 
-function createClipboardFake() {
+function createFakeClipboard() {
   let content = '';
   return {
     async copyText(text) {
@@ -17,7 +19,7 @@ function createClipboardFake() {
   };
 }
 
-function createLocaleFake(language) {
+function createFakeLocale(language) {
   const [decimalSeparator, groupingSeparator] = language === 'es' ? ',.' : '.,';
   return {
     getLanguage: () => language,
@@ -28,23 +30,25 @@ function createLocaleFake(language) {
 
 /** Returns a fake of every service, as on a fresh install. */
 export function createFakeServices({ isPro, date, language = 'en' } = {}) {
-  const listsFakes = createListsFakes();
+  const files = createFakeFiles();
   return {
     appearance: { setAppearance: jest.fn() },
-    billing: createBillingFake({ isPro }),
-    clipboard: createClipboardFake(),
-    clock: createClockFake(date),
+    billing: createFakeBilling({ isPro }),
+    camera: createFakeCamera({ files }),
+    clipboard: createFakeClipboard(),
+    clock: createFakeClock(date),
+    endpoints: createFakeEndpoints(),
+    files,
     links: {
       openUrl: jest.fn(async () => {}),
       openSystemSettings: jest.fn(async () => {}),
       subscribeToUrls: jest.fn(() => () => {}),
     },
-    locale: createLocaleFake(language),
-    storage: createStorageFake(),
+    locale: createFakeLocale(language),
+    storage: createFakeStorage(),
+    syncStore: createFakeSyncStore(),
+    textReader: createFakeTextReader(),
     ...createDesktopFakes(),
-    ...createDocumentsFakes(listsFakes),
-    ...createLibraryFakes(),
-    ...listsFakes,
-    ...createRatesFakes(),
+    ...createDocumentsFakes({ files }),
   };
 }

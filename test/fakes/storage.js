@@ -1,5 +1,5 @@
 /** Key-value storage in memory. `entries` is its initial content. */
-export function createStorageFake(entries = {}) {
+export function createFakeStorage(entries = {}) {
   const values = new Map(Object.entries(entries));
   return {
     getString: key => values.get(key),

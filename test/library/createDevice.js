@@ -1,12 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
 import { createLibraryStorage, createRecordStorage } from '../../src/storage';
-import {
-  createLibraryStores,
-  createSyncStores,
-} from '../../src/stores/library';
-import { createFakeSyncStore } from '../fakes/library/createFakeSyncStore';
-import { createListsFakes } from '../fakes/lists';
+import { createSettingsStore } from '../../src/stores/createSettingsStore';
+import { createStorageFaultsStore } from '../../src/stores/createStorageFaultsStore';
+import { createLibraryStores } from '../../src/stores/library/createLibraryStores';
+import { createFakeSyncStore } from '../fakes/syncStore';
+import { createFakeFiles } from '../fakes/files';
 import { createFaultyStorage } from './createFaultyStorage';
 
 const START_TIME = Date.parse('2027-01-10T09:00:00.000Z');
@@ -27,16 +26,17 @@ export function createDevice({
   const services = {
     storage,
     clock: { getNow: () => new Date(getTime()) },
-    files: createListsFakes().files,
+    files: createFakeFiles(),
     syncStore: createFakeSyncStore({ files: cloudFiles }),
   };
   const records = createRecordStorage(services);
   const stores = {
-    ...createLibraryStores({ services, records }),
+    storageFaults: createStorageFaultsStore({ records }),
+    settings: createSettingsStore({ records }),
     pro: createStore(() => ({ isPro })),
   };
   stores.settings.getState().updateSettings({ syncOn });
-  Object.assign(stores, createSyncStores({ services, records, stores }));
+  Object.assign(stores, createLibraryStores({ services, records, stores }));
   const { collections } = createLibraryStorage({ records });
 
   return {

@@ -2,8 +2,8 @@
 // must read them through its migrations.
 import { createStores } from '../../src/stores/createStores';
 import { createFakeServices } from '../fakes/createFakeServices';
-import { createFakeSyncStore } from '../fakes/library/createFakeSyncStore';
-import { createStorageFake } from '../fakes/storage';
+import { createFakeSyncStore } from '../fakes/syncStore';
+import { createFakeStorage } from '../fakes/storage';
 import cloudFiles from '../fixtures/library/cloud-v1.json';
 import libraryFile from '../fixtures/library/library-v1.json';
 import storageEntries from '../fixtures/library/storage-v1.json';
@@ -31,7 +31,7 @@ describe('version 1 storage', () => {
   const openStores = () =>
     createStores({
       ...createFakeServices(),
-      storage: createStorageFake(storageEntries),
+      storage: createFakeStorage(storageEntries),
     });
 
   test('opens with every record', async () => {

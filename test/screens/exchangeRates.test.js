@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import axios from 'axios';
-import { setUpHosts } from '../fakes/rates/setUpHosts';
+import { setUpHosts } from '../helpers/setUpHosts';
 import { NEW_YORK_EXAMPLE } from '../helpers/examples';
 import { enterText, renderApp, restartApp } from '../helpers/renderApp';
 

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { strToU8 } from 'fflate';
 import { MAX_FILE_BYTES } from '../../src/domain/priceList';
-import { createSupplier } from '../../src/stores/trading/createSuppliersStore';
+import { createSupplier } from '../../src/stores/createSuppliersStore';
 import { UK_MARKET } from '../helpers/examples';
 import {
   chooseOption,

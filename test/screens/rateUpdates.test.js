@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { newerRateSet } from '../../dev/hosts/rateSetHost';
-import { NETWORK_WAIT, setUpHosts } from '../fakes/rates/setUpHosts';
+import { NETWORK_WAIT, setUpHosts } from '../helpers/setUpHosts';
 import { NEW_YORK_EXAMPLE, UK_EXAMPLE } from '../helpers/examples';
 import {
   openTab,

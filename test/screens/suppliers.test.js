@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createStores } from '../../src/stores/createStores';
-import { createSupplier } from '../../src/stores/trading/createSuppliersStore';
+import { createSupplier } from '../../src/stores/createSuppliersStore';
 import { NEW_YORK_EXAMPLE, NEW_YORK_MARKET } from '../helpers/examples';
 import { readFooterPrices } from '../helpers/footer';
 import {

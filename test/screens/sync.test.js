@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { SyncStoreError } from '../../src/domain/library/SyncStoreError';
-import { createFakeSyncStore } from '../fakes/library/createFakeSyncStore';
+import { createFakeSyncStore } from '../fakes/syncStore';
 import { UK_EXAMPLE } from '../helpers/examples';
 import {
   enterText,

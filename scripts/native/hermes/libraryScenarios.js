@@ -9,15 +9,15 @@ import {
   createSyncEngine,
   mapInBatches,
 } from '../../../src/storage';
-import { createFakeSyncStore } from '../../../test/fakes/library/createFakeSyncStore';
-import { createStorageFake } from '../../../test/fakes/storage';
+import { createFakeSyncStore } from '../../../test/fakes/syncStore';
+import { createFakeStorage } from '../../../test/fakes/storage';
 import { createInput, ensure } from './inputs';
 
 const TIMESTAMP = '2027-01-10T09:00:00.000Z';
 
 /** Returns the storage of a device that holds one market in `country`. */
 async function createDevice(country, syncStore = createFakeSyncStore()) {
-  const records = createRecordStorage({ storage: createStorageFake() });
+  const records = createRecordStorage({ storage: createFakeStorage() });
   const libraryStorage = createLibraryStorage({ records });
   const record = { ...createInput({ country }).market, name: 'Dún Laoghaire' };
   await libraryStorage.saveAtomically([{ collectionName: 'markets', record }]);

@@ -1,4 +1,4 @@
-import { createSupplier } from '../../../src/stores/trading/createSuppliersStore';
+import { createSupplier } from '../../../src/stores/createSuppliersStore';
 import {
   NEW_YORK_EXAMPLE,
   NEW_YORK_MARKET,

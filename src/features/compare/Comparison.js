@@ -6,15 +6,15 @@ import { useAppStore } from '../../stores/AppContext';
 import { ComparisonExportSheet } from '../documents/ComparisonExportSheet';
 import { useMarketActions } from '../markets/useMarketActions';
 import { useMarketPrices } from '../markets/useMarketPrices';
-import { Columns } from '../trading/Columns';
-import { joinDetails } from '../trading/describeBuild';
-import { NoPriceView } from '../trading/NoPriceView';
+import { Columns } from '../../components/Columns';
+import { joinDetails } from '../build/describeBuild';
+import { NoPriceView } from '../build/NoPriceView';
 import { ComparisonNotes } from './ComparisonNotes';
 import { ComparisonTable } from './ComparisonTable';
 import { listCurrencyPairs } from './currencyPairs';
-import { ExchangeRatesCard } from './ExchangeRatesCard';
-import { ExchangeRateSheet } from './ExchangeRateSheet';
-import { useComparisonRates } from './useComparisonRates';
+import { ExchangeRatesCard } from '../exchangeRates/ExchangeRatesCard';
+import { ExchangeRateSheet } from '../exchangeRates/ExchangeRateSheet';
+import { useExchangeRateRequests } from '../exchangeRates/useExchangeRateRequests';
 
 // An error in one of these fields leaves the build without a price anywhere.
 const PRODUCT_FIELDS = ['price', 'units', 'sizeMl', 'abv', 'originCountry'];
@@ -22,7 +22,7 @@ const PRODUCT_FIELDS = ['price', 'units', 'sizeMl', 'abv', 'originCountry'];
 export function Comparison() {
   const { t, format } = useTextContext();
   const rows = useMarketPrices();
-  const rates = useComparisonRates();
+  const rates = useExchangeRateRequests();
   const { createMarket } = useMarketActions();
   const { build, market } = useAppStore('pricing').input;
   const [isExportOpen, setIsExportOpen] = useState(false);

@@ -5,8 +5,8 @@ import { useTextContext } from '../../i18n';
 import { useAppStore } from '../../stores/AppContext';
 import { describeMarketPrice } from '../markets/describeMarket';
 import { RateDetailsSheet } from '../rates/RateDetailsSheet';
-import { formatPrices, listPriceLabels } from '../trading/describeBuild';
-import { FigureTable } from '../trading/FigureTable';
+import { formatPrices, listPriceLabels } from '../build/describeBuild';
+import { FigureTable } from '../../components/FigureTable';
 import { getCurrencyPair } from './currencyPairs';
 
 export function ComparisonTable({ rows, outlet, rates }) {

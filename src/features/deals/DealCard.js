@@ -11,8 +11,8 @@ import {
 import { describeError } from '../../domain/pricing';
 import { useTextContext } from '../../i18n';
 import { spacing } from '../../theme';
-import { formatPrices, listPriceLabels } from '../trading/describeBuild';
-import { LabeledFigures } from '../trading/LabeledFigures';
+import { formatPrices, listPriceLabels } from '../build/describeBuild';
+import { LabeledFigures } from '../../components/LabeledFigures';
 
 const MAX_CASE_COUNT_LENGTH = 6;
 

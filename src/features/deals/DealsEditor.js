@@ -10,10 +10,10 @@ import { MAX_DEALS } from '../../domain/pricing';
 import { useTextContext } from '../../i18n';
 import { useAppStore, useStores } from '../../stores/AppContext';
 import { useUpdateBuild } from '../build/useBuildField';
-import { Columns } from '../trading/Columns';
-import { formatPrices, listPriceLabels } from '../trading/describeBuild';
-import { LabeledFigures } from '../trading/LabeledFigures';
-import { NoPriceView } from '../trading/NoPriceView';
+import { Columns } from '../../components/Columns';
+import { formatPrices, listPriceLabels } from '../build/describeBuild';
+import { LabeledFigures } from '../../components/LabeledFigures';
+import { NoPriceView } from '../build/NoPriceView';
 import { DealCard } from './DealCard';
 
 const BLANK_DEAL = { minCases: null, discountPerCase: null };

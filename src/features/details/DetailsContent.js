@@ -8,7 +8,7 @@ import { withDeferredPricing } from '../build/withDeferredPricing';
 import { ProLockedView } from '../pro';
 import { RateDetailsSheet } from '../rates/RateDetailsSheet';
 import { BreakdownCard } from './BreakdownCard';
-import { StepsCard } from './StepsCard';
+import { ResultStepsCard } from './ResultStepsCard';
 
 function Details({ input, result }) {
   const text = useTextContext();
@@ -33,13 +33,13 @@ function Details({ input, result }) {
     <>
       <BreakdownCard result={result} outlet={input.build.outlet} />
       <ResultNotices result={result} />
-      <StepsCard
+      <ResultStepsCard
         icon="format-list-numbered"
         title={t('details.caseSteps')}
         steps={getSteps('case')}
         onOpenRate={setOpenRateId}
       />
-      <StepsCard
+      <ResultStepsCard
         icon="bottle-wine-outline"
         title={t('details.bottleSteps')}
         steps={getSteps('bottle')}

@@ -3,8 +3,8 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../stores/AppContext';
 import { createProgressReporter } from './createProgressReporter';
-import { deleteTemporaryFile } from './deleteTemporaryFile';
-import { reportFailure } from './reportFailure';
+import { deleteTemporaryFile } from '../../storage/deleteTemporaryFile';
+import { reportFailure } from '../../components/reportFailure';
 import { useShareFile } from './useShareFile';
 
 // Android passes at most about 500 KB between apps, at two bytes a character.

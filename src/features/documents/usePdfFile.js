@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useServices } from '../../stores/AppContext';
-import { deleteTemporaryFile } from './deleteTemporaryFile';
+import { deleteTemporaryFile } from '../../storage/deleteTemporaryFile';
 
 const LOADING_STATE = { uri: null, hasFailed: false };
 const FAILED_STATE = { uri: null, hasFailed: true };

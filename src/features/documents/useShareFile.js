@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../stores/AppContext';
-import { deleteTemporaryFile } from './deleteTemporaryFile';
-import { reportFailure } from './reportFailure';
+import { deleteTemporaryFile } from '../../storage/deleteTemporaryFile';
+import { reportFailure } from '../../components/reportFailure';
 
 /**
  * Returns `shareFile({ name, mimeType, bytes })`, which shares the bytes as a

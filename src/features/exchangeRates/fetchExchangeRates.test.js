@@ -1,5 +1,5 @@
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { setUpHosts } from '../../../test/fakes/rates/setUpHosts';
+import { setUpHosts } from '../../../test/helpers/setUpHosts';
 import { NEW_YORK_EXAMPLE } from '../../../test/helpers/examples';
 import { seedStorage } from '../../../test/helpers/seedStorage';
 import { createStores } from '../../stores/createStores';

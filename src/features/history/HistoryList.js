@@ -14,7 +14,7 @@ import {
 import { useAppStore } from '../../stores/AppContext';
 import { spacing } from '../../theme';
 import { ProLockedView, usePro } from '../pro';
-import { getProductName } from '../trading/describeBuild';
+import { getProductName } from '../build/describeBuild';
 import { HistoryRow } from './HistoryRow';
 import { PriceChangeSheet } from './PriceChangeSheet';
 import { useEntryActions } from './useEntryActions';

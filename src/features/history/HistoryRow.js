@@ -14,7 +14,7 @@ import {
   getProductName,
   joinDetails,
   listPriceLabels,
-} from '../trading/describeBuild';
+} from '../build/describeBuild';
 import { formatSavedPrices } from './describeEntry';
 import { SwipeToDelete } from './SwipeToDelete';
 import { useHistoryEntry } from './useHistoryEntries';

@@ -7,8 +7,8 @@ import {
   formatPrices,
   getProductName,
   listPriceLabels,
-} from '../trading/describeBuild';
-import { FigureTable } from '../trading/FigureTable';
+} from '../build/describeBuild';
+import { FigureTable } from '../../components/FigureTable';
 import { formatSavedPrices } from './describeEntry';
 
 /** Shows a restored build's saved prices beside today's, with the causes. */

@@ -1,5 +1,5 @@
 import { priceBuild } from '../../domain/pricing';
-import { getEntryResults } from '../../stores/trading/historyEntry';
+import { getEntryResults } from '../../stores/history/historyEntry';
 
 const PRICE_KEYS = ['case', 'bottle', 'shelf', 'list', 'currency'];
 

@@ -4,7 +4,7 @@ import { showTab, showToast } from '../../components';
 import { useTextContext } from '../../i18n';
 import { useStores } from '../../stores/AppContext';
 import { useCopyPrice } from '../build/useCopyPrice';
-import { getProductName } from '../trading/describeBuild';
+import { getProductName } from '../build/describeBuild';
 import { compareWithToday } from './compareWithToday';
 import { formatSavedPrice, getOutletPrice } from './describeEntry';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button, MessageView, Notice } from '../../components';
 import { useTextContext } from '../../i18n';
-import { ImportSectionCard } from './ImportSectionCard';
+import { ImportChangesCard } from './ImportChangesCard';
 
 const hasChanges = ({ added, changed }) => added.length + changed.length > 0;
 
@@ -36,7 +36,7 @@ export function ImportPreview({ preview }) {
         </MessageView>
       )}
       {changedSections.map(section => (
-        <ImportSectionCard key={section.name} section={section} />
+        <ImportChangesCard key={section.name} section={section} />
       ))}
     </>
   );

@@ -5,7 +5,7 @@ import { useTextContext } from '../../i18n';
 import { usePro } from '../pro';
 import { describeCase, describeJurisdiction } from './describeRateRow';
 import { groupRateRows } from './groupRateRows';
-import { JurisdictionCard } from './JurisdictionCard';
+import { RateJurisdictionCard } from './RateJurisdictionCard';
 import { RateDetailsSheet } from './RateDetailsSheet';
 import { RateGroupCard } from './RateGroupCard';
 import { useRatePicker } from './useRatePicker';
@@ -57,7 +57,7 @@ export function RatePicker({ savedMarket }) {
         )
       }
     >
-      <JurisdictionCard market={market} onChange={chooseJurisdiction} />
+      <RateJurisdictionCard market={market} onChange={chooseJurisdiction} />
       {needsState ? (
         <MessageView
           icon="map-marker-outline"

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, DiscardGuard, Screen } from '../../components';
 import { useStores } from '../../stores/AppContext';
-import { createSupplier } from '../../stores/trading/createSuppliersStore';
+import { createSupplier } from '../../stores/createSuppliersStore';
 import { finishDraft, getBuildTerms, validateDraft } from './supplierDraft';
 import { SupplierFields } from './SupplierFields';
 import { useSupplierActions } from './useSupplierActions';

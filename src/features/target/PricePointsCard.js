@@ -3,7 +3,7 @@ import { AppText, Card } from '../../components';
 import { Decimal } from '../../domain/numbers';
 import { listPricePoints } from '../../domain/pricing';
 import { useTextContext } from '../../i18n';
-import { FigureTable } from '../trading/FigureTable';
+import { FigureTable } from '../../components/FigureTable';
 import {
   describeUnit,
   formatChange,

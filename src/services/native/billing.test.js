@@ -1,5 +1,5 @@
 import { AppState } from 'react-native';
-import { createEventEmitterMock } from '../../../test/fakes/native/createEventEmitterMock';
+import { createEventEmitterMock } from '../../../test/fakes/createEventEmitterMock';
 import NativeBilling from '../../specs/NativeBilling';
 import { createBilling } from './billing';
 

@@ -1,4 +1,4 @@
-import { createEventEmitterMock } from '../../../test/fakes/native/createEventEmitterMock';
+import { createEventEmitterMock } from '../../../test/fakes/createEventEmitterMock';
 import NativeFileDrops from '../../specs/NativeFileDrops';
 import { createFileDrops } from './fileDrops';
 

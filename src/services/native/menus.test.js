@@ -1,4 +1,4 @@
-import { createEventEmitterMock } from '../../../test/fakes/native/createEventEmitterMock';
+import { createEventEmitterMock } from '../../../test/fakes/createEventEmitterMock';
 import NativeMenus from '../../specs/NativeMenus';
 import { createMenus } from './menus';
 

@@ -1,8 +1,8 @@
 import { randomUUID } from 'crypto';
-import { createBillingFake } from '../../fakes/billing';
-import { createClockFake, TEST_DATE } from '../../fakes/clock';
-import { createRatesFakes } from '../../fakes/rates';
-import { createStorageFake } from '../../fakes/storage';
+import { createFakeBilling } from '../../fakes/billing';
+import { createFakeClock, TEST_DATE } from '../../fakes/clock';
+import { createFakeEndpoints } from '../../fakes/endpoints';
+import { createFakeStorage } from '../../fakes/storage';
 import { seedStorage } from '../../helpers/seedStorage';
 
 export const VIEWPORTS = {
@@ -16,14 +16,14 @@ const LOCALES = { en: 'en-US', es: 'es-ES' };
 const ACTION_TIMEOUT_MS = 20_000;
 
 function createLocalStorage(profile, date, options) {
-  const storage = createStorageFake(
+  const storage = createFakeStorage(
     options.isPro ? { 'standIn.billing': 'owned' } : {},
   );
   const services = {
     storage,
-    billing: createBillingFake(),
-    clock: createClockFake(date),
-    ...createRatesFakes(),
+    billing: createFakeBilling(),
+    clock: createFakeClock(date),
+    endpoints: createFakeEndpoints(),
   };
   seedStorage(services, options);
   return Object.entries(storage.getEntries()).map(([key, value]) => ({

@@ -5,8 +5,8 @@ import { getProductName } from '../../../domain/exports';
 import { findExchangeRate } from '../../../domain/pricing';
 import { useTextContext } from '../../../i18n';
 import { useAppStore } from '../../../stores/AppContext';
-import { ExchangeRateSheet } from '../../compare/ExchangeRateSheet';
-import { useComparisonRates } from '../../compare/useComparisonRates';
+import { ExchangeRateSheet } from '../../exchangeRates/ExchangeRateSheet';
+import { useExchangeRateRequests } from '../../exchangeRates/useExchangeRateRequests';
 import { describeMissingPrice } from '../../markets/describeMarket';
 import { describeUnpricedCount } from './sheetWarnings';
 
@@ -25,7 +25,7 @@ function listMissingPairs(products, market, exchangeRates) {
 /** Fetches the missing rates, and asks for one when it cannot be fetched. */
 function FetchRatesButton({ products, market }) {
   const { t } = useTextContext();
-  const rates = useComparisonRates();
+  const rates = useExchangeRateRequests();
   const exchangeRates = useAppStore(
     'exchangeRates',
     state => state.exchangeRates,

@@ -1,7 +1,0 @@
-import { showToast } from '../../components';
-
-/** Shows `message` to the user and logs the `error` behind it. */
-export function reportFailure(message, error) {
-  console.warn(error);
-  showToast({ message, isError: true });
-}

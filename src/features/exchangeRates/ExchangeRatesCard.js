@@ -1,0 +1,50 @@
+import { Button, Card, ListRow } from '../../components';
+import { useTextContext } from '../../i18n';
+import { joinDetails } from '../build/describeBuild';
+
+const RATE_DECIMALS = { minDecimals: 4, maxDecimals: 8 };
+
+function describeSource({ rate, source, date }, { t, format }) {
+  if (rate === null) {
+    return t('compare.enterRateByHand');
+  }
+  return joinDetails([
+    source && t(`exchangeRates.sources.${source}`),
+    date && format.formatDate(date),
+  ]);
+}
+
+/** Lists the rate behind each conversion, with its source and date. */
+export function ExchangeRatesCard({ pairs, rates }) {
+  const text = useTextContext();
+  const { t, format } = text;
+  return (
+    <Card
+      icon="swap-horizontal"
+      title={t('compare.exchangeRates')}
+      isList
+      accessory={
+        <Button
+          label={t('exchangeRates.daily')}
+          aria-label={t('compare.updateRates')}
+          icon="refresh"
+          variant="secondary"
+          isCompact
+          isLoading={rates.isFetching}
+          onPress={() => rates.fetchRates(pairs)}
+        />
+      }
+    >
+      {pairs.map(pair => (
+        <ListRow
+          key={pair.to}
+          title={t('exchangeRates.label', { from: pair.from, to: pair.to })}
+          caption={describeSource(pair, text)}
+          value={pair.rate && format.formatNumber(pair.rate, RATE_DECIMALS)}
+          hasChevron
+          onPress={() => rates.requestRate(pair)}
+        />
+      ))}
+    </Card>
+  );
+}

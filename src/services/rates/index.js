@@ -1,5 +1,0 @@
-import { endpoints } from '../../config/endpoints';
-
-export function createRatesServices() {
-  return { endpoints };
-}

@@ -1,5 +1,0 @@
-import { createPriceListsStore } from './createPriceListsStore';
-
-export const createListsStores = context => ({
-  priceLists: createPriceListsStore(context),
-});

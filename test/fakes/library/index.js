@@ -1,5 +1,0 @@
-import { createFakeSyncStore } from './createFakeSyncStore';
-
-export function createLibraryFakes() {
-  return { syncStore: createFakeSyncStore() };
-}
