@@ -1,9 +1,11 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { parseTypedNumber } from '../domain/numbers';
 import { useFormat } from '../i18n';
 import { LabeledInput } from './LabeledInput';
 import { useDraftText } from './useDraftText';
 
+const CURRENCY_CHARACTER = /[^\d\s.,'’-]/;
 const MAX_FULL_SIZE_LENGTH = 7;
 
 /**
@@ -23,7 +25,9 @@ export function DecimalInput({
 }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const [text, setText] = useDraftText(JSON.stringify(value), () =>
+  // A new currency also replaces the text, which may hold the old symbol.
+  const getKey = keyedValue => JSON.stringify([keyedValue, currency]);
+  const [text, setText] = useDraftText(getKey(value), () =>
     typeof value === 'string'
       ? format.formatPlainNumber(value)
       : (value?.invalidText ?? ''),
@@ -32,6 +36,7 @@ export function DecimalInput({
     parseTypedNumber(typedText, {
       decimalSeparator: format.decimalSeparator,
       allowsGrouping,
+      currency,
     });
 
   function changeText(nextText) {
@@ -39,12 +44,16 @@ export function DecimalInput({
       nextText.trim() === ''
         ? null
         : (parseText(nextText).value ?? { invalidText: nextText });
-    setText(nextText, JSON.stringify(nextValue));
+    setText(nextText, getKey(nextValue));
     onChange(nextValue);
   }
 
   function describeInvalidText({ invalidText }) {
-    if (parseText(invalidText).error !== 'ambiguous') {
+    const parseError = parseText(invalidText).error;
+    if (parseError === 'otherCurrency') {
+      return t('common.otherCurrency', { currency });
+    }
+    if (parseError !== 'ambiguous') {
       return t('common.invalidNumber');
     }
     return t('common.ambiguousNumber', {
@@ -53,7 +62,21 @@ export function DecimalInput({
     });
   }
 
-  const hasTypedSymbol = /[^\d\s.,'’-]/.test(text);
+  // "€60" becomes valid when the user answers its message by choosing euros.
+  const acceptTypedCurrency = useEffectEvent(() => {
+    if (
+      value?.invalidText &&
+      CURRENCY_CHARACTER.test(text) &&
+      parseText(text).value
+    ) {
+      changeText(text);
+    }
+  });
+  useEffect(() => {
+    acceptTypedCurrency();
+  }, [currency]);
+
+  const hasTypedSymbol = CURRENCY_CHARACTER.test(text);
   return (
     <LabeledInput
       value={text}

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { Keyboard, ScrollView, TextInput } from 'react-native';
+import { ScrollView, TextInput } from 'react-native';
 
 // Leaves room under the focused input for its error message.
 const INPUT_CLEARANCE = 36;
@@ -10,8 +10,7 @@ export function FormScrollView(props) {
   const scrollOffset = useRef(0);
 
   function revealFocusedInput({ nativeEvent: { layout } }) {
-    const input =
-      Keyboard.isVisible() && TextInput.State.currentlyFocusedInput();
+    const input = TextInput.State.currentlyFocusedInput?.();
     if (!input) {
       return;
     }

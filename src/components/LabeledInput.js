@@ -21,7 +21,6 @@ export function LabeledInput({
   multiline,
   isCondensed,
   style,
-  onFocus,
   onBlur,
   ...props
 }) {
@@ -54,10 +53,7 @@ export function LabeledInput({
           setText(nextText, nextText);
           onChange(nextText);
         }}
-        onFocus={() => {
-          setIsFocused(true);
-          onFocus?.();
-        }}
+        onFocus={() => setIsFocused(true)}
         onBlur={() => {
           setIsFocused(false);
           onBlur?.();

@@ -11,7 +11,7 @@ export function LoadingView({ message, progress, children }) {
     <View style={styles.container}>
       {progress === undefined ? (
         <ActivityIndicator
-          aria-label={message}
+          accessibilityLabel={message}
           size="large"
           color={colors.accentText}
         />

@@ -3,7 +3,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useContext, useState } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStylesHook, sizes, spacing } from '../theme';
+import { createStylesHook, sizes, spacing, useLayout } from '../theme';
 import { FormScrollView } from './FormScrollView';
 import { ScreenHeader } from './ScreenHeader';
 
@@ -26,7 +26,9 @@ export function Screen({
   const isFocused = useIsFocused();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const [hasBackButton] = useState(() => !isTab && navigation.canGoBack());
-  const bottomInset = isTab ? 0 : insets.bottom;
+  // A tab bar clears the bottom inset itself, but desktop has none.
+  const { isDesktop } = useLayout();
+  const bottomInset = isTab && !isDesktop ? 0 : insets.bottom;
   const bodyInset = footer ? 0 : bottomInset;
   const widthStyle = !isFullWidth && styles.readableWidth;
 

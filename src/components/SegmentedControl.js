@@ -3,20 +3,23 @@ import { createStylesHook, radii, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-/** `isProminent` fills the selected segment with the accent colour. */
+/**
+ * `isProminent` fills the selected segment with the accent colour. Set
+ * `isContentSized` inside a row: Yoga widens any parent of a growing child.
+ */
 export function SegmentedControl({
   label,
   options,
   value,
   onChange,
   isProminent,
-  style,
+  isContentSized,
 }) {
   const styles = useStyles();
   const selectedStyle = isProminent ? styles.prominent : styles.selected;
   const selectedColor = isProminent ? 'onAccent' : 'text';
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -25,7 +28,7 @@ export function SegmentedControl({
             role="radio"
             aria-checked={isSelected}
             onPress={() => isSelected || onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, !isContentSized && styles.growing]}
           >
             <View style={[styles.segment, isSelected && selectedStyle]}>
               <AppText
@@ -51,9 +54,10 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: radii.control,
     backgroundColor: colors.muted,
   },
-  target: { flexGrow: 1, flexShrink: 1, paddingVertical: 3 },
+  target: { flexShrink: 1, justifyContent: 'center', paddingVertical: 3 },
+  growing: { flexGrow: 1 },
   segment: {
-    flexGrow: 1,
+    minHeight: 38,
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
     borderRadius: radii.control - 3,

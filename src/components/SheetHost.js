@@ -33,9 +33,15 @@ export function useHasOpenSheet() {
   return useSheetStack(state => state.sheets.length > 0);
 }
 
+// A collapsable view would reparent the native screens when aria-hidden changes.
 function Layer({ isCovered, style, children }) {
   return (
-    <View aria-hidden={isCovered} inert={isCovered} style={style}>
+    <View
+      collapsable={false}
+      aria-hidden={isCovered}
+      inert={isCovered}
+      style={style}
+    >
       {children}
     </View>
   );

@@ -70,7 +70,12 @@ export function SheetPanel({
         style={[
           styles.position,
           isWide && styles.dialogPosition,
-          { paddingTop: insets.top + spacing.xxl },
+          isWide && { paddingBottom: insets.bottom + spacing.xxl },
+          {
+            paddingTop: insets.top + spacing.xxl,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
         ]}
       >
         <Animated.View
@@ -125,7 +130,6 @@ const useStyles = createStylesHook(colors => ({
   dialogPosition: {
     alignItems: 'center',
     justifyContent: 'center',
-    paddingBottom: spacing.xxl,
   },
   panel: {
     flexShrink: 1,

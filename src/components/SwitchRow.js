@@ -2,16 +2,16 @@ import { Switch } from 'react-native';
 import { useTheme } from '../theme';
 import { ListRow } from './ListRow';
 
-export function SwitchRow({ title, isOn, isDisabled, onChange, ...props }) {
+export function SwitchRow({ title, isOn, onChange, ...props }) {
   const { colors } = useTheme();
   return (
     <ListRow
       title={title}
       trailing={
         <Switch
-          aria-label={title}
+          accessibilityLabel={title}
           value={isOn}
-          disabled={isDisabled}
+
           onValueChange={onChange}
           trackColor={{ false: colors.switchTrack, true: colors.accentFill }}
           thumbColor={colors.onFooter}

@@ -12,7 +12,17 @@ export function TabBar({ activeName, onSelect }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        {
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
       {TAB_ROUTES.map(({ name, icon }) => {
         const isActive = name === activeName;
         const color = isActive ? 'accentText' : 'text';

@@ -27,7 +27,7 @@ export function BuildScreen() {
       headerContent={!isWide && <OutletSwitch />}
       actions={
         <>
-          {isWide && <OutletSwitch style={styles.outletSwitch} />}
+          {isWide && <OutletSwitch isContentSized />}
           <IconButton
             icon="plus"
             label={t('build.startNewBuild')}
@@ -53,7 +53,6 @@ export function BuildScreen() {
 }
 
 const styles = StyleSheet.create({
-  outletSwitch: { minWidth: 260 },
   columns: { flex: 1, flexDirection: 'row' },
   detailsColumn: { flex: 1 },
   details: {

@@ -6,7 +6,7 @@ import {
   types,
 } from '@react-native-documents/picker';
 import { nanoid } from 'nanoid/non-secure';
-import { PermissionsAndroid, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 
@@ -96,22 +96,24 @@ async function deleteFile(uri) {
   }
 }
 
-async function takePhoto() {
-  // The manifest declares CAMERA for the scanner, so Android requires it for the camera app too.
-  if (Platform.OS === 'android') {
-    const { PERMISSIONS, RESULTS } = PermissionsAndroid;
-    const result = await PermissionsAndroid.request(PERMISSIONS.CAMERA);
-    if (result !== RESULTS.GRANTED) {
-      return { errorCode: 'permission' };
-    }
+// The image picker checks neither the permission nor that a camera exists.
+async function takePhoto(camera) {
+  let status = await camera.getStatus();
+  if (status === 'undetermined') {
+    status = await camera.requestPermission();
+  }
+  if (status !== 'granted') {
+    return {
+      errorCode: status === 'unavailable' ? 'camera_unavailable' : 'permission',
+    };
   }
   return launchCamera({ ...PHOTO_OPTIONS, saveToPhotos: false });
 }
 
-async function pickPhoto({ source }) {
+async function pickPhoto({ source }, camera) {
   const { assets, didCancel, errorCode, errorMessage } = await (source ===
   'camera'
-    ? takePhoto()
+    ? takePhoto(camera)
     : launchImageLibrary(PHOTO_OPTIONS));
   if (errorCode) {
     const message = `pickPhoto from ${source} failed: ${errorMessage ?? errorCode}`;
@@ -121,6 +123,12 @@ async function pickPhoto({ source }) {
 }
 
 /** Every URI that this service returns is a temporary copy that the caller deletes. */
-export function createFiles() {
-  return { deleteFile, pickFile, pickPhoto, readBytes, writeTemporaryFile };
+export function createFiles({ camera }) {
+  return {
+    deleteFile,
+    pickFile,
+    pickPhoto: options => pickPhoto(options, camera),
+    readBytes,
+    writeTemporaryFile,
+  };
 }

@@ -5,6 +5,7 @@ import {
   createBuildInMarket,
   followMarketMode,
   moveBuildToMarket,
+  setBuildFields,
 } from '../domain/pricing';
 
 /**
@@ -54,7 +55,8 @@ export function createBuildStore({ services, records, stores }) {
     /** True after an edit switched the mode, until the user has seen why. */
     hasSwitchedToDirect: false,
 
-    updateBuild: fields => saveState({ build: { ...get().build, ...fields } }),
+    updateBuild: fields =>
+      saveState({ build: setBuildFields(get().build, fields) }),
 
     /**
      * Applies `edit(build, { market, exchangeRates })`, a domain edit that
@@ -78,7 +80,14 @@ export function createBuildStore({ services, records, stores }) {
       openBuild(createBuildInMarket(market, { outlet: build.outlet }));
     },
 
-    selectMarket: marketId => saveState(attachMarket(get().build, marketId)),
+    selectMarket(marketId) {
+      const { build, market } = attachMarket(get().build, marketId);
+      saveState({
+        build,
+        market,
+        hasSwitchedToDirect: Boolean(build.statesideCurrency),
+      });
+    },
 
     dismissModeNotice: () => set({ hasSwitchedToDirect: false }),
   }));

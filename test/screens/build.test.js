@@ -39,6 +39,21 @@ describe('the price input', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/1250 or 1\.250/);
   });
 
+  test('shows no price for an amount in another currency', async () => {
+    await renderApp(UK_EXAMPLE);
+    enterText('Price', '€60');
+    expect(readFooterPrices()).toEqual(NO_PRICES);
+  });
+
+  test('accepts that amount once its currency is chosen', async () => {
+    await renderApp(UK_EXAMPLE);
+    enterText('Price', '€60');
+    await chooseOption('Currency', 'EUR');
+    enterText('EUR → GBP', '1');
+    await selectOption('In-country');
+    expect(readFooterPrices()).toEqual(UK_PRICES);
+  });
+
   test('keeps invalid text through a restart', async () => {
     const services = await renderApp(UK_EXAMPLE);
     enterText('Price', '6,0,');

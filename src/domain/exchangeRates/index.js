@@ -1,16 +1,12 @@
 import { Decimal } from '../numbers';
 
+export { getPairKey } from './pairKey';
 export { parseReferenceRates } from './parseReferenceRates';
 
 // The ECB quotes about 5 significant digits. A fixed number of decimal places
 // would lose them on a weak currency: one yen is 0.00483333 pounds.
 const CROSS_RATE_SIGNIFICANT_DIGITS = 6;
 const MINIMUM_DECIMAL_PLACES = 4;
-
-/** Returns the key of a currency pair in the remembered exchange rates. */
-export function getPairKey(from, to) {
-  return `${from}/${to}`;
-}
 
 /** Returns those of `currencies` that `referenceRates` does not quote. */
 export function listUnpublishedCurrencies(referenceRates, currencies) {

@@ -1,18 +1,20 @@
 import * as v from 'valibot';
-
-import { isDecimalText } from '../numbers';
 import { PriceListSchema } from '../priceList/priceListSchema';
-import { BuildSchema, MarketSchema } from '../pricing';
+import {
+  BASES,
+  BuildSchema,
+  CurrencySchema,
+  DecimalSchema,
+  MarketSchema,
+} from '../pricing';
 import { SettingSchema } from './settings';
 
 const IdSchema = v.pipe(v.string(), v.nonEmpty());
-const DecimalSchema = v.pipe(v.string(), v.check(isDecimalText));
-const CurrencySchema = v.pipe(v.string(), v.regex(/^[A-Z]{3}$/));
 
 export const SupplierSchema = v.looseObject({
   id: IdSchema,
   name: v.string(),
-  basis: v.picklist(['FOB', 'EXW']),
+  basis: v.picklist(BASES),
   currency: CurrencySchema,
   freightToPort: v.nullable(DecimalSchema),
   discounts: v.array(DecimalSchema),

@@ -1,5 +1,18 @@
-const UNIT_PREFIX = /^(?:(?:US|AU?|NZ|CA?)?[$€£¥]|[A-Z]{3})\s*/i;
-const UNIT_SUFFIX = /\s*(?:[$€£¥%×]|[A-Z]{3})$/i;
+const CURRENCY_MARK = '(?:US|AU?|NZ|CA?)?\\$|[€£¥]|[A-Z]{3}';
+const UNIT_PREFIX = new RegExp(`^(${CURRENCY_MARK})\\s*`, 'i');
+const UNIT_SUFFIX = new RegExp(`\\s*(?:(${CURRENCY_MARK})|[%×])$`, 'i');
+const CURRENCIES_BY_SYMBOL = {
+  $: ['USD', 'AUD', 'NZD', 'CAD', 'ARS', 'CLP', 'HKD', 'MXN', 'SGD'],
+  US$: ['USD'],
+  A$: ['AUD'],
+  AU$: ['AUD'],
+  NZ$: ['NZD'],
+  C$: ['CAD'],
+  CA$: ['CAD'],
+  '€': ['EUR'],
+  '£': ['GBP'],
+  '¥': ['JPY', 'CNY'],
+};
 const SPACED_GROUPS = /^\d{1,3}(?:[\s'’]\d{3})+(?:[.,]\d*)?$/;
 const UNGROUPED = /^(\d*)(?:[.,](\d*))?$/;
 const SINGLE_GROUP = /^[1-9]\d{0,2}([.,])\d{3}$/;
@@ -8,6 +21,15 @@ const GROUPED_PATTERNS = [
   /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/,
 ];
 const MAX_LENGTH = 32;
+
+function namesOtherCurrency(text, currency) {
+  return [UNIT_PREFIX, UNIT_SUFFIX]
+    .map(pattern => pattern.exec(text)?.[1]?.toUpperCase())
+    .some(
+      mark =>
+        mark && !(CURRENCIES_BY_SYMBOL[mark] ?? [mark]).includes(currency),
+    );
+}
 
 function createResult(sign, [, integerPart, fractionPart]) {
   const integerDigits = integerPart.replace(/\D/g, '').replace(/^0+/, '');
@@ -21,12 +43,13 @@ function createResult(sign, [, integerPart, fractionPart]) {
  * Accepts a decimal comma or point, digit grouping, and a currency or percent
  * sign. '1,250' is a decimal when the comma is `decimalSeparator`, or when
  * `allowsGrouping` is false (rates and percentages); otherwise it is ambiguous.
+ * With `currency`, a symbol or code of any other currency is an error.
  *
- * @returns {{value: string} | {error: 'invalid' | 'ambiguous'}}
+ * @returns {{value: string} | {error: 'invalid' | 'ambiguous' | 'otherCurrency'}}
  */
 export function parseTypedNumber(
   text,
-  { decimalSeparator = '.', allowsGrouping = true } = {},
+  { decimalSeparator = '.', allowsGrouping = true, currency } = {},
 ) {
   const trimmedText = text.trim();
   const sign = /^[-−]/.test(trimmedText) ? '-' : '';
@@ -36,6 +59,12 @@ export function parseTypedNumber(
     .replace(UNIT_SUFFIX, '');
   if (text.length > MAX_LENGTH || !/\d/.test(digits)) {
     return { error: 'invalid' };
+  }
+  if (
+    currency &&
+    namesOtherCurrency(trimmedText.slice(sign.length), currency)
+  ) {
+    return { error: 'otherCurrency' };
   }
   if (SPACED_GROUPS.test(digits)) {
     digits = digits.replace(/[\s'’]/g, '');

@@ -56,3 +56,13 @@ test('returns a decimal string or an error for any text', () => {
     { seed: 1, numRuns: 500 },
   );
 });
+
+test.each(['€60', '60 USD', 'A$60'])('rejects %s in a GBP field', text => {
+  expect(parseTypedNumber(text, { currency: 'GBP' })).toEqual({
+    error: 'otherCurrency',
+  });
+});
+
+test.each(['$60', 'nz$60', '60 NZD'])('accepts %s in an NZD field', text => {
+  expect(parseTypedNumber(text, { currency: 'NZD' })).toEqual({ value: '60' });
+});

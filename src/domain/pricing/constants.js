@@ -63,3 +63,7 @@ export const LIMITS = {
   markupPercent: { min: 0, max: 1000 },
   onPremMultiple: { min: 1, max: 20 },
 };
+
+export const BASES = ['FOB', 'EXW'];
+export const MODES = ['stateside', 'direct'];
+export const OUTLETS = ['retail', 'list'];

@@ -51,7 +51,7 @@ function compileProfile(input) {
   if (errors) {
     return () => ({ ok: false, errors });
   }
-  const { guards } = model.wholesale;
+  const { guards } = model;
   const priceCells = [
     model.casePrice,
     model.bottlePrice,

@@ -9,15 +9,17 @@ export {
   followMarketMode,
   moveBuildToMarket,
   setBasis,
+  setBuildFields,
   setBuyCurrency,
   setExchangeRate,
   setMode,
   setOrigin,
 } from './builds/editBuild';
-export { findExchangeRate } from './builds/exchangeRates';
-export { validateBuild, validateDeal } from './builds/validateBuild';
+export { findExchangeRate, getConversion } from './builds/exchangeRates';
+export { validateBuild } from './builds/validateBuild';
 export { checkNumber, checkOptionalNumber } from './checkNumber';
 export {
+  BASES,
   CATEGORIES,
   COST_STARTS,
   DEFAULT_ABV,
@@ -25,7 +27,9 @@ export {
   MAX_DEALS,
   MAX_DISCOUNTS,
   MAX_TIERS,
+  MODES,
   ORIGIN_COUNTRIES,
+  OUTLETS,
   PRICE_ENDINGS,
   PRODUCT_TYPES,
   PURCHASE_CURRENCIES,
@@ -75,11 +79,20 @@ export { getFxSensitivity, getUpcomingChanges } from './outlook';
 export { getOverrideScope } from './plan/overrideScope';
 export { needsControlFormula } from './plan/planStateControl';
 export { priceBuild } from './priceBuild';
-export { findDeal } from './result/priceDeals';
-export { BuildSchema, MarketSchema } from './schemas';
+export {
+  BuildSchema,
+  CurrencySchema,
+  DecimalSchema,
+  MarketSchema,
+} from './schemas';
 export { listPricePoints } from './targets/listPricePoints';
 export { solveTarget } from './targets/solveTarget';
 export { applySolution } from './targets/targetVariables';
+export {
+  describeExchangeRateSource,
+  describeMode,
+  getProductName,
+} from './text/describeBuild';
 export {
   describeError,
   describeErrorWithField,
@@ -103,4 +116,3 @@ export {
   describeStep,
   describeTier,
 } from './text/describeSteps';
-export { RATE_UNITS } from '../rates';

@@ -18,7 +18,7 @@ export function evaluateBuild(input) {
     return { errors };
   }
   const getValue = createEvaluator(decimalArithmetic, input.build);
-  const failedGuard = model.wholesale.guards.find(guard =>
+  const failedGuard = model.guards.find(guard =>
     getValue(guard.cell).isNegative(),
   );
   return failedGuard

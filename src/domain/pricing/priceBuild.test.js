@@ -322,3 +322,13 @@ describe('outlook', () => {
     ).toEqual([]);
   });
 });
+
+test("gives no price when the other outlet's subtotal is below zero", () => {
+  const result = priceFields(inState('WA', { wholesaleMarginPercent: '30' }), {
+    category: 'spirits',
+    price: '1',
+    depletionPerCase: '10',
+    outlet: 'list',
+  });
+  expect(result.errors).toMatchObject([{ code: 'negativeSubtotal' }]);
+});

@@ -2,8 +2,11 @@ import * as v from 'valibot';
 import { isDecimalText } from '../numbers';
 import { MARKET_CURRENCIES, RATE_UNITS } from '../rates';
 import {
+  BASES,
   CATEGORIES,
   MAX_DEALS,
+  MODES,
+  OUTLETS,
   PRICE_ENDINGS,
   PRODUCT_TYPES,
   STEP_KINDS,
@@ -12,10 +15,10 @@ import {
 import { MARKET_COUNTRIES } from './jurisdictions';
 
 const OptionalTextSchema = v.nullable(v.string());
-const CurrencySchema = v.pipe(v.string(), v.regex(/^[A-Z]{3}$/));
-const DecimalSchema = v.pipe(v.string(), v.check(isDecimalText));
+export const CurrencySchema = v.pipe(v.string(), v.regex(/^[A-Z]{3}$/));
+export const DecimalSchema = v.pipe(v.string(), v.check(isDecimalText));
 const InvalidTextSchema = v.object({ invalidText: v.string() });
-const ModeSchema = v.picklist(['stateside', 'direct']);
+const ModeSchema = v.picklist(MODES);
 
 // Ranges are checked at pricing time, so that a half-typed record can be stored.
 const NumberFieldSchema = v.nullable(
@@ -45,7 +48,7 @@ export const BuildSchema = v.object({
   productName: v.string(),
   category: v.picklist(CATEGORIES),
   productType: v.picklist(Object.values(PRODUCT_TYPES).flat()),
-  basis: v.picklist(['FOB', 'EXW']),
+  basis: v.picklist(BASES),
   price: NumberFieldSchema,
   priceUnit: v.picklist(['case', 'bottle']),
   buyCurrency: CurrencySchema,
@@ -69,7 +72,8 @@ export const BuildSchema = v.object({
   marketCurrency: v.nullable(CurrencySchema),
   mode: ModeSchema,
   isModeManual: v.boolean(),
-  outlet: v.picklist(['retail', 'list']),
+  statesideCurrency: v.nullish(CurrencySchema, null),
+  outlet: v.picklist(OUTLETS),
   supplierId: OptionalTextSchema,
   updatedAt: OptionalTextSchema,
 });

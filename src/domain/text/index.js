@@ -12,3 +12,8 @@ export function matchesSearch(text, query) {
     .split(/\s+/)
     .every(word => normalizedText.includes(word));
 }
+
+/** Joins the non-empty `details` into one caption. */
+export function joinDetails(details) {
+  return details.filter(Boolean).join(' · ');
+}

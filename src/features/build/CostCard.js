@@ -1,10 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import {
-  Card,
-  CurrencyInput,
-  InputRow,
-  SegmentedControl,
-} from '../../components';
+import { BasisControl, Card, CurrencyInput, InputRow } from '../../components';
 import { setBasis, setBuyCurrency } from '../../domain/pricing';
 import { ExchangeRateField } from '../exchangeRates/ExchangeRateField';
 import { SupplierInput } from '../suppliers/SupplierInput';
@@ -17,8 +12,6 @@ import {
   useFieldError,
   useMarket,
 } from './useBuildField';
-
-const BASES = ['FOB', 'EXW'];
 
 export function CostCard() {
   const { t } = useTranslation();
@@ -34,12 +27,8 @@ export function CostCard() {
       icon="cash-multiple"
       title={t('build.cost')}
       accessory={
-        <SegmentedControl
-          label={t('build.basis')}
-          options={BASES.map(value => ({
-            value,
-            label: t(`product.basis.${value}`),
-          }))}
+        <BasisControl
+          isContentSized
           value={basis}
           onChange={value =>
             editBuild((build, context) => setBasis(build, value, context))

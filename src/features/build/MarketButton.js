@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, HeaderTitle, Icon, Touchable } from '../../components';
-import { getMarketName } from '../../domain/pricing';
+import { describeMode, getMarketName } from '../../domain/pricing';
 import { useTextContext } from '../../i18n';
 import { MarketSelectorSheet } from '../markets/MarketSelectorSheet';
-import { getModeKey } from './getModeKey';
 import { useBuildValue, useMarket } from './useBuildField';
 
 /** The Build screen's title, which opens the market selector. */
@@ -14,14 +13,11 @@ export function MarketButton() {
   const market = useMarket();
   const productName = useBuildValue('productName').trim();
   const marketName = getMarketName(market, text);
-  const modeName = text.t(
-    `product.mode.${getModeKey(useBuildValue('mode'), market)}`,
-  );
+  const modeName = describeMode(useBuildValue('mode'), market, text);
   const title = productName || text.t('build.newBuild');
   const subtitle = `${marketName} · ${modeName}`;
   return (
     <>
-      {' '}
       <Touchable
         onPress={() => setIsSelectorOpen(true)}
         aria-label={text.t('build.changeMarket', { title, subtitle })}

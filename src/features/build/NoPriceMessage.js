@@ -40,7 +40,7 @@ export function NoPriceMessage({ result, marketId, onEnterRate }) {
     <View style={styles.row}>
       {!remedy && <Icon name="information-outline" color="footerAccent" />}
       <AppText
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         variant="caption"
         color="onFooter"
         maxFontSizeMultiplier={1.3}

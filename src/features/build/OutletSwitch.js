@@ -1,23 +1,9 @@
-import { useTranslation } from 'react-i18next';
-import { SegmentedControl } from '../../components';
+import { OutletControl } from '../../components';
 import { useBuildField } from './useBuildField';
 
-const OUTLETS = ['retail', 'list'];
-
-export function OutletSwitch({ style }) {
-  const { t } = useTranslation();
+export function OutletSwitch(props) {
   const { value, onChange } = useBuildField('outlet');
   return (
-    <SegmentedControl
-      label={t('build.outlet')}
-      options={OUTLETS.map(outlet => ({
-        value: outlet,
-        label: t(`product.outlet.${outlet}`),
-      }))}
-      value={value}
-      onChange={onChange}
-      isProminent
-      style={style}
-    />
+    <OutletControl value={value} onChange={onChange} isProminent {...props} />
   );
 }

@@ -73,6 +73,7 @@ export function ProductCard() {
       title={t('build.product')}
       accessory={
         <SegmentedControl
+          isContentSized
           label={t('build.category')}
           options={CATEGORIES.map(value => ({
             value,

@@ -1,20 +1,26 @@
 import { useState } from 'react';
-import { Button, IconButton, Screen } from '../../components';
+import {
+  Button,
+  Card,
+  IconButton,
+  OriginInput,
+  Screen,
+} from '../../components';
+import { Columns } from '../../components/Columns';
 import { validateBuild } from '../../domain/pricing';
 import { useTextContext } from '../../i18n';
 import { useAppStore } from '../../stores/AppContext';
-import { ComparisonExportSheet } from '../documents/ComparisonExportSheet';
-import { useMarketActions } from '../markets/useMarketActions';
-import { useMarketPrices } from '../markets/useMarketPrices';
-import { Columns } from '../../components/Columns';
 import { joinDetails } from '../build/describeBuild';
 import { NoPriceView } from '../build/NoPriceView';
-import { ComparisonNotes } from './ComparisonNotes';
-import { ComparisonTable } from './ComparisonTable';
-import { listCurrencyPairs } from './currencyPairs';
+import { ComparisonExportSheet } from '../documents/ComparisonExportSheet';
 import { ExchangeRatesCard } from '../exchangeRates/ExchangeRatesCard';
 import { ExchangeRateSheet } from '../exchangeRates/ExchangeRateSheet';
 import { useExchangeRateRequests } from '../exchangeRates/useExchangeRateRequests';
+import { useMarketActions } from '../markets/useMarketActions';
+import { useMarketPrices } from '../markets/useMarketPrices';
+import { ComparisonNotes } from './ComparisonNotes';
+import { ComparisonTable } from './ComparisonTable';
+import { listCurrencyPairs } from './currencyPairs';
 
 // An error in one of these fields leaves the build without a price anywhere.
 const PRODUCT_FIELDS = ['price', 'units', 'sizeMl', 'abv', 'originCountry'];
@@ -25,6 +31,7 @@ export function Comparison() {
   const rates = useExchangeRateRequests();
   const { createMarket } = useMarketActions();
   const { build, market } = useAppStore('pricing').input;
+  const updateBuild = useAppStore('build', state => state.updateBuild);
   const [isExportOpen, setIsExportOpen] = useState(false);
   const errors = validateBuild(build, market).filter(({ field }) =>
     PRODUCT_FIELDS.includes(field),
@@ -67,6 +74,15 @@ export function Comparison() {
         />
       }
     >
+      {rows.some(row => row.build.statesideCurrency) && (
+        <Card>
+          <OriginInput
+            value={build.originCountry}
+            hint={t('compare.originHint')}
+            onChange={originCountry => updateBuild({ originCountry })}
+          />
+        </Card>
+      )}
       <ComparisonTable rows={rows} outlet={build.outlet} rates={rates} />
       {rows.length === 1 && (
         <Button

@@ -94,6 +94,6 @@ const styles = StyleSheet.create({
   },
   fullWidth: { width: '100%' },
   swatch: { width: 9, height: 9, borderRadius: 3 },
-  partName: { flexGrow: 1, flexShrink: 1 },
-  partAmount: { fontSize: 13 },
+  partName: { flexShrink: 1 },
+  partAmount: { marginLeft: 'auto', fontSize: 13 },
 });

@@ -1,15 +1,9 @@
 import { useShallow } from 'zustand/react/shallow';
-import { setExchangeRate } from '../../domain/pricing';
+import { getConversion, setExchangeRate } from '../../domain/pricing';
 import { useAppStore } from '../../stores/AppContext';
 import { ExchangeRateInput } from './ExchangeRateInput';
 
-const selectConversion = ({ build }) => ({
-  from: build.buyCurrency,
-  to: build.marketCurrency,
-  rate: build.fxRate,
-  source: build.fxSource,
-  date: build.fxDate,
-});
+const selectConversion = ({ build }) => getConversion(build);
 
 /** The exchange rate of the current build. */
 export function ExchangeRateField(props) {

@@ -1,17 +1,10 @@
 import { useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { DecimalInput, InputAction } from '../../components';
+import { describeExchangeRateSource } from '../../domain/pricing';
 import { useTextContext } from '../../i18n';
 import { useStores } from '../../stores/AppContext';
 import { useDailyRate } from './useDailyRate';
-
-function describeSource({ rate, source, date }, { t, format }) {
-  if (typeof rate !== 'string' || !source) {
-    return undefined;
-  }
-  const sourceName = t(`exchangeRates.sources.${source}`);
-  return date ? `${sourceName} · ${format.formatDate(date)}` : sourceName;
-}
 
 /**
  * An exchange rate, typed or fetched from the ECB, which is also remembered for
@@ -58,7 +51,8 @@ export function ExchangeRateInput({ conversion, error, onChange, ...props }) {
       hint={
         isFetching
           ? t('exchangeRates.fetching')
-          : describeSource(conversion, text)
+          : typeof conversion.rate === 'string' &&
+            describeExchangeRateSource(conversion, text)
       }
       accessory={
         <InputAction

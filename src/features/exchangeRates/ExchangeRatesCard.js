@@ -1,18 +1,8 @@
 import { Button, Card, ListRow } from '../../components';
+import { describeExchangeRateSource } from '../../domain/pricing';
 import { useTextContext } from '../../i18n';
-import { joinDetails } from '../build/describeBuild';
 
 const RATE_DECIMALS = { minDecimals: 4, maxDecimals: 8 };
-
-function describeSource({ rate, source, date }, { t, format }) {
-  if (rate === null) {
-    return t('compare.enterRateByHand');
-  }
-  return joinDetails([
-    source && t(`exchangeRates.sources.${source}`),
-    date && format.formatDate(date),
-  ]);
-}
 
 /** Lists the rate behind each conversion, with its source and date. */
 export function ExchangeRatesCard({ pairs, rates }) {
@@ -39,7 +29,11 @@ export function ExchangeRatesCard({ pairs, rates }) {
         <ListRow
           key={pair.to}
           title={t('exchangeRates.label', { from: pair.from, to: pair.to })}
-          caption={describeSource(pair, text)}
+          caption={
+            pair.rate === null
+              ? t('compare.enterRateByHand')
+              : describeExchangeRateSource(pair, text)
+          }
           value={pair.rate && format.formatNumber(pair.rate, RATE_DECIMALS)}
           hasChevron
           onPress={() => rates.requestRate(pair)}

@@ -1,4 +1,5 @@
 import { describeTier, getMarketName } from '../../domain/pricing';
+import { joinDetails } from '../../domain/text';
 import { describeNoPrice } from '../build/describeNoPrice';
 
 /** Returns the one-line reason why `build` has no price in `market`. */
@@ -24,7 +25,12 @@ function describeTerms({ market, build, result }, text) {
 function describeCaption(row, text) {
   const { market, build, result } = row;
   return result.ok || build.price === null
-    ? `${market.currency} · ${describeTerms(row, text)}`
+    ? joinDetails([
+        market.currency,
+        describeTerms(row, text),
+        market.costIncludesExcise &&
+          text.t('markets.costStarts.dutyPaid.label'),
+      ])
     : describeMissingPrice(row, text);
 }
 

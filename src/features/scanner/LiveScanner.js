@@ -36,7 +36,11 @@ export function LiveScanner({ isActive, onPack, onError }) {
         <View style={styles.guideFrame} />
       </View>
       <View style={styles.hint}>
-        <AppText aria-live="polite" color="onFooter" style={styles.hintText}>
+        <AppText
+          accessibilityLiveRegion="polite"
+          color="onFooter"
+          style={styles.hintText}
+        >
           {t(`scanner.${sizeMl ? 'sizeOnly' : hintKey}`)}
         </AppText>
         {sizeMl && (

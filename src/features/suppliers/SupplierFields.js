@@ -1,4 +1,5 @@
 import {
+  BasisControl,
   Card,
   CurrencyInput,
   DecimalInput,
@@ -6,12 +7,10 @@ import {
   InputRow,
   LabeledInput,
   OriginInput,
-  SegmentedControl,
 } from '../../components';
 import { describeError } from '../../domain/pricing';
 import { useTextContext } from '../../i18n';
 
-const BASES = ['FOB', 'EXW'];
 const MAX_NAME_LENGTH = 120;
 
 export function SupplierFields({ draft, errors, onChange }) {
@@ -49,12 +48,8 @@ export function SupplierFields({ draft, errors, onChange }) {
         icon="cash-multiple"
         title={t('suppliers.terms')}
         accessory={
-          <SegmentedControl
-            label={t('build.basis')}
-            options={BASES.map(value => ({
-              value,
-              label: t(`product.basis.${value}`),
-            }))}
+          <BasisControl
+            isContentSized
             value={draft.basis}
             onChange={basis => onChange({ ...draft, basis })}
           />

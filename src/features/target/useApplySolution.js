@@ -16,7 +16,7 @@ export function useApplySolution() {
       if (solveFor === 'margin') {
         stores.markets.getState().saveMarket(market);
       }
-      stores.build.getState().updateBuild(build);
+      stores.build.getState().openBuild(build);
     }
 
     saveRecords(applySolution(input, { solveFor, value, stepId }));

@@ -1,23 +1,8 @@
+import { createQuoteTracker } from './createQuoteTracker';
 import { createEntryId, createSnapshot, isSameSnapshot } from './historyEntry';
 
 export const AUTO_SAVE_DELAY_MS = 2000;
 export const EDIT_RUN_TIMEOUT_MS = 60_000;
-
-/**
- * Returns true if the edit from `previous` to `build` starts another quote:
- * another build or market, or a named product given another name or category.
- * `isTypingName` means that the edit before this one also changed the name.
- */
-function startsNewQuote(previous, build, isTypingName) {
-  if (build.id !== previous.id || build.marketId !== previous.marketId) {
-    return true;
-  }
-  const isRenamed = build.productName !== previous.productName && !isTypingName;
-  return (
-    previous.productName !== '' &&
-    (isRenamed || build.category !== previous.category)
-  );
-}
 
 /**
  * Decides when the current build becomes an entry. A run of edits shares one
@@ -25,13 +10,15 @@ function startsNewQuote(previous, build, isTypingName) {
  */
 export function createHistoryRecorder({ services, stores, saveEntry }) {
   const getTime = () => services.clock.getNow().getTime();
+  const quoteTracker = createQuoteTracker();
   let pendingSnapshot = null;
   let saveTimer;
   let lastEntry = null;
   let lastIdTime = 0;
   let lastEditTime = 0;
   let isRunOpen = false;
-  let isTypingName = false;
+  // The name that a snapshot must extend to update the last entry.
+  let namePrefix = '';
 
   function createNextId() {
     lastIdTime = Math.max(getTime(), lastIdTime + 1);
@@ -39,16 +26,16 @@ export function createHistoryRecorder({ services, stores, saveEntry }) {
   }
 
   function canUpdateLastEntry({ buildSnapshot }) {
-    return (
-      isRunOpen &&
-      buildSnapshot.productName.startsWith(lastEntry.buildSnapshot.productName)
-    );
+    return isRunOpen && buildSnapshot.productName.startsWith(namePrefix);
   }
 
   function writeEntry(snapshot, { id = createNextId(), isAutoSaved }) {
     const savedAt = services.clock.getNow().toISOString();
     lastEntry = { id, ...snapshot, savedAt, isAutoSaved };
     isRunOpen = isAutoSaved;
+    namePrefix = quoteTracker.hasProvisionalName()
+      ? ''
+      : snapshot.buildSnapshot.productName;
     saveEntry(lastEntry);
   }
 
@@ -80,14 +67,12 @@ export function createHistoryRecorder({ services, stores, saveEntry }) {
     if (
       !build ||
       !previous ||
-      getTime() - lastEditTime > EDIT_RUN_TIMEOUT_MS ||
-      startsNewQuote(previous, build, isTypingName)
+      quoteTracker.startsNewQuote(previous, build) ||
+      getTime() - lastEditTime > EDIT_RUN_TIMEOUT_MS
     ) {
       endEditRun();
     }
     lastEditTime = getTime();
-    isTypingName =
-      build?.id === previous?.id && build.productName !== previous.productName;
 
     cancelPendingSave();
     if (pricing.result?.ok && stores.pro.getState().isPro) {
@@ -131,7 +116,7 @@ export function createHistoryRecorder({ services, stores, saveEntry }) {
       endEditRun();
       stores.build.getState().openBuild(entry.buildSnapshot);
       cancelPendingSave();
-      isTypingName = false;
+      quoteTracker.reset();
     },
 
     /** Stops updating or comparing with entries that something else changed. */

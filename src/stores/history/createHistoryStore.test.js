@@ -67,6 +67,22 @@ describe('auto-save', () => {
     expect(listSavedBuilds()).toEqual(['Sancerre 2025 72']);
   });
 
+  test('keeps each quote when the next price is typed before its name', () => {
+    editAndPause({ price: '70' });
+    editAndPause({ productName: 'Rioja' });
+    editAndPause({ price: '95' });
+    editAndPause({ productName: 'Chablis' });
+    expect(listSavedBuilds()).toEqual(['Chablis 95', 'Rioja 70']);
+  });
+
+  test('keeps each quote when the next name is typed before its price', () => {
+    editAndPause({ productName: 'Rioja' });
+    editAndPause({ price: '70' });
+    editAndPause({ productName: 'Chablis' });
+    editAndPause({ price: '95' });
+    expect(listSavedBuilds()).toEqual(['Chablis 95', 'Rioja 70']);
+  });
+
   test('starts a new entry after the run times out', () => {
     editAndPause({ price: '70' });
     const { clock } = services;

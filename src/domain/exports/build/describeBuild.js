@@ -1,4 +1,9 @@
-import { getMarketName } from '../../pricing';
+import {
+  describeExchangeRateSource,
+  describeMode,
+  getConversion,
+  getMarketName,
+} from '../../pricing';
 import { describeFile } from '../files';
 import { describePackAndAbv, getProductName, joinDetails } from '../labels';
 
@@ -18,18 +23,12 @@ export function describeBuildFile({ build, market, date }, extension, text) {
   return describeFile([name, date], extension);
 }
 
-function describeExchangeRate(build, market, { t, format }) {
+function describeExchangeRate(build, market, text) {
   return joinDetails([
-    format.formatNumber(build.fxRate, { minDecimals: 4, maxDecimals: 8 }),
+    text.format.formatNumber(build.fxRate, { minDecimals: 4, maxDecimals: 8 }),
     `${build.buyCurrency} → ${market.currency}`,
-    build.fxSource && t(`documents.build.fxSource.${build.fxSource}`),
-    build.fxDate && format.formatDate(build.fxDate),
+    describeExchangeRateSource(getConversion(build), text),
   ]);
-}
-
-function describeMode({ mode }, market, { t }) {
-  const isInCountry = mode === 'stateside' && market.country !== 'US';
-  return t(`product.mode.${isInCountry ? 'inCountry' : mode}`);
 }
 
 /** Returns the `{ label, value }` of each input that a priced build uses. */
@@ -76,7 +75,7 @@ export function listBuildInputs({ build, market }, text) {
       'product.origin',
       build.originCountry && t(`countries.${build.originCountry}`),
     ],
-    ['build.routeToMarket', describeMode(build, market, text)],
+    ['build.routeToMarket', describeMode(build.mode, market, text)],
     [
       'pricing.labels.freightPerCase',
       formatAmount(build.freightPerCase, market.currency),

@@ -1,14 +1,32 @@
 import { createListBuild, getListTerms } from '../../priceList';
-import { createListPricer, moveBuildToMarket, priceBuild } from '../../pricing';
+import {
+  createListPricer,
+  findExchangeRate,
+  moveBuildToMarket,
+  priceBuild,
+  setExchangeRate,
+} from '../../pricing';
 
 const addTierPrices = prices => ({
   ...prices,
   tierPrices: prices.tiers.map(tier => tier.price),
 });
 
+/** A saved build is quoted at today's taxes, so it also takes the newest exchange rate. */
+function applyNewerRate(build, exchangeRates) {
+  const remembered = findExchangeRate(
+    exchangeRates,
+    build.buyCurrency,
+    build.marketCurrency,
+  );
+  return remembered?.date >= (build.fxDate ?? '')
+    ? setExchangeRate(build, remembered)
+    : build;
+}
+
 /**
  * Returns `priceProduct(product)` → `{ build, result }` in `market`. A product
- * is `{ build }` or `{ list, row }`. A priced result has `tierPrices` and `deals`.
+ * is `{ build, isFromHistory }` or `{ list, row }`. A priced result has `tierPrices` and `deals`.
  */
 export function createProductPricer({ market, exchangeRates, rateSet, date }) {
   const listPricers = new Map();
@@ -33,7 +51,13 @@ export function createProductPricer({ market, exchangeRates, rateSet, date }) {
   }
 
   function priceSingleBuild(product) {
-    const build = moveBuildToMarket(product.build, { market, exchangeRates });
+    const movedBuild = moveBuildToMarket(product.build, {
+      market,
+      exchangeRates,
+    });
+    const build = product.isFromHistory
+      ? applyNewerRate(movedBuild, exchangeRates)
+      : movedBuild;
     const result = priceBuild({ build, market, rateSet, date });
     if (!result.ok) {
       return { build, result };

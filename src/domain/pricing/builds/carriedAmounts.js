@@ -75,15 +75,15 @@ function convertAmount(carried, build, exchangeRates) {
   if (carried.currency === build.marketCurrency) {
     return { value: carried.amount, carried: null };
   }
+  const valueAtFxRate = convertAtPurchaseRates(carried, build);
   const value =
-    convertAtPurchaseRates(carried, build) ??
-    convertAtRememberedRate(carried, build, exchangeRates);
+    valueAtFxRate ?? convertAtRememberedRate(carried, build, exchangeRates);
   return {
     value,
     carried: {
       ...carried,
       convertedAmount: value,
-      followsFxRate: value === null,
+      followsFxRate: value === valueAtFxRate,
     },
   };
 }
@@ -107,16 +107,19 @@ export function convertAmounts(movedBuild, previousBuild, exchangeRates) {
   });
 }
 
-/** Converts the amounts that had no rate, if the build or `exchangeRates` now has one. */
+/**
+ * Follows a change of purchase currency. A converted amount becomes final, and
+ * one that had no rate is converted if the build or `exchangeRates` now has one.
+ */
 export function convertPendingAmounts(build, exchangeRates) {
   return mapAmounts(build, ({ value, carried }) =>
     isAwaitingConversion(value, carried)
       ? convertAmount(carried, build, exchangeRates)
-      : { value, carried },
+      : { value, carried: null },
   );
 }
 
-/** Reconverts the amounts that waited for the FX rate, so that each typed digit corrects them. */
+/** Reconverts the amounts that depend on the FX rate, so that correcting the rate corrects them. */
 export function reconvertAmounts(build) {
   return mapAmounts(build, ({ value, carried }) => {
     if (!isCurrent(value, carried) || !carried.followsFxRate) {
@@ -125,4 +128,12 @@ export function reconvertAmounts(build) {
     const convertedAmount = convertAtPurchaseRates(carried, build);
     return { value: convertedAmount, carried: { ...carried, convertedAmount } };
   });
+}
+
+/** Drops the record of each edited amount, so that clearing the field cannot revive it. */
+export function dropObsoleteAmounts(build) {
+  return mapAmounts(build, ({ value, carried }) => ({
+    value,
+    carried: isCurrent(value, carried) ? carried : null,
+  }));
 }

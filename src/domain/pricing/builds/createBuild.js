@@ -43,6 +43,7 @@ export function createBuild(fields = {}) {
     marketCurrency: null,
     mode: 'stateside',
     isModeManual: false,
+    statesideCurrency: null,
     outlet: 'retail',
     supplierId: null,
     updatedAt: null,

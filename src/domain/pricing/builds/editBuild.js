@@ -2,12 +2,18 @@ import { isDomesticOrigin } from '../../rates';
 import {
   convertAmounts,
   convertPendingAmounts,
+  dropObsoleteAmounts,
   reconvertAmounts,
 } from './carriedAmounts';
 import { applyRememberedRate } from './exchangeRates';
 
+/** Sets fields that have no rule of their own. */
+export function setBuildFields(build, fields) {
+  return dropObsoleteAmounts({ ...build, ...fields });
+}
+
 export function setMode(build, mode) {
-  return { ...build, mode, isModeManual: true };
+  return { ...build, mode, isModeManual: true, statesideCurrency: null };
 }
 
 export function followMarketMode(build, market) {
@@ -26,7 +32,19 @@ export function setExchangeRate(
   });
 }
 
-/** Moves a build into `market`. A typed price keeps its mode, which says where that price starts. */
+/**
+ * A stateside price has cleared one country's customs, so it is a direct import
+ * everywhere else. `statesideCurrency` identifies that country while it is away.
+ */
+function getModeAbroad(build, market) {
+  const statesideCurrency =
+    build.mode === 'stateside' ? build.marketCurrency : build.statesideCurrency;
+  return statesideCurrency === market.currency
+    ? { mode: 'stateside', statesideCurrency: null }
+    : { mode: 'direct', statesideCurrency };
+}
+
+/** Moves a build into `market`. Within a country, a typed price keeps its mode. */
 export function moveBuildToMarket(build, { market, exchangeRates }) {
   const isBlank = build.price === null && build.marketId !== market.id;
   const moved = {
@@ -42,19 +60,24 @@ export function moveBuildToMarket(build, { market, exchangeRates }) {
     build.freightToPort === null &&
     build.buyCurrency === build.marketCurrency;
   const buyCurrency = hasNoPurchaseTerms ? market.currency : build.buyCurrency;
+  const modeFields = build.price === null ? {} : getModeAbroad(build, market);
   return convertAmounts(
-    applyRememberedRate({ ...moved, buyCurrency }, exchangeRates),
+    applyRememberedRate(
+      { ...moved, ...modeFields, buyCurrency },
+      exchangeRates,
+    ),
     build,
     exchangeRates,
   );
 }
 
 function switchToDirectImport(build, isPriceAtOrigin) {
-  const hasSwitchedToDirect =
-    isPriceAtOrigin && build.mode === 'stateside' && !build.isModeManual;
+  if (!isPriceAtOrigin || build.isModeManual) {
+    return { build, hasSwitchedToDirect: false };
+  }
   return {
-    build: hasSwitchedToDirect ? { ...build, mode: 'direct' } : build,
-    hasSwitchedToDirect,
+    build: { ...build, mode: 'direct', statesideCurrency: null },
+    hasSwitchedToDirect: build.mode === 'stateside',
   };
 }
 

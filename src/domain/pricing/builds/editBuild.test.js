@@ -7,6 +7,7 @@ import {
   createBuildInMarket,
   moveBuildToMarket,
   setBasis,
+  setBuildFields,
   setBuyCurrency,
   setCategory,
   setExchangeRate,
@@ -227,5 +228,68 @@ test('a move within one currency keeps the FX rate and amounts', () => {
   expect(moveBuildToMarket(euroBuild, { market, exchangeRates: {} })).toEqual({
     ...euroBuild,
     marketId: market.id,
+  });
+});
+
+describe('a stateside build in another country', () => {
+  const exchangeRates = { 'USD/GBP': createRate('0.9') };
+  const abroad = { market: london, exchangeRates };
+  const movedBuild = moveBuildToMarket(
+    { ...domesticBuild, freightPerCase: '20' },
+    abroad,
+  );
+
+  test('is a direct import', () => {
+    expect(movedBuild.mode).toBe('direct');
+  });
+
+  test('is stateside again in its own country', () => {
+    expect(moveBuildToMarket(movedBuild, context).mode).toBe('stateside');
+  });
+
+  test('reconverts its freight when the FX rate is corrected', () => {
+    expect(setExchangeRate(movedBuild, createRate('0.75')).freightPerCase).toBe(
+      '15.00',
+    );
+  });
+
+  test('keeps converted freight when the purchase currency changes', () => {
+    const { build } = setBuyCurrency(movedBuild, 'EUR', abroad);
+    expect(setExchangeRate(build, createRate('0.87')).freightPerCase).toBe(
+      '18.00',
+    );
+  });
+
+  test('does not revive freight that was cleared before a rate was known', () => {
+    const pending = moveBuildToMarket(
+      { ...domesticBuild, freightPerCase: '20' },
+      { market: london, exchangeRates: {} },
+    );
+    const cleared = setBuildFields(
+      setBuildFields(pending, { freightPerCase: '5' }),
+      { freightPerCase: null },
+    );
+    expect(
+      setExchangeRate(cleared, createRate('0.75')).freightPerCase,
+    ).toBeNull();
+  });
+
+  test('takes the inverse pair when it is newer', () => {
+    const { fxRate } = moveBuildToMarket(domesticBuild, {
+      market: london,
+      exchangeRates: {
+        ...exchangeRates,
+        'GBP/USD': { ...createRate('1.25'), date: '2027-01-15' },
+      },
+    });
+    expect(fxRate).toBe('0.8');
+  });
+
+  test('ignores a remembered rate above the limit', () => {
+    const { fxRate } = moveBuildToMarket(domesticBuild, {
+      market: london,
+      exchangeRates: { 'USD/GBP': createRate('7500') },
+    });
+    expect(fxRate).toBeNull();
   });
 });

@@ -1,18 +1,19 @@
+import { getPairKey } from '../../exchangeRates/pairKey';
 import { Decimal, isDecimalText } from '../../numbers';
+import { LIMITS } from '../constants';
 
 const INVERSE_SIGNIFICANT_DIGITS = 6;
 
-export const isUsableRate = rate => isDecimalText(rate) && Number(rate) > 0;
+const isUsableRate = rate =>
+  isDecimalText(rate) && Number(rate) > 0 && Number(rate) <= LIMITS.fxRate.max;
 
-/** Returns the remembered `{ rate, source, date }` of a pair or of its inverse, or null. */
+/** Returns the remembered `{ rate, source, date }` of a pair or of its inverse, whichever is newer, or null. */
 export function findExchangeRate(exchangeRates, from, to) {
-  const direct = exchangeRates?.[`${from}/${to}`];
-  if (isUsableRate(direct?.rate)) {
+  const [direct, inverse] = [getPairKey(from, to), getPairKey(to, from)]
+    .map(pairKey => exchangeRates?.[pairKey])
+    .map(entry => (isUsableRate(entry?.rate) ? entry : null));
+  if (!inverse || (direct && (direct.date ?? '') >= (inverse.date ?? ''))) {
     return direct;
-  }
-  const inverse = exchangeRates?.[`${to}/${from}`];
-  if (!isUsableRate(inverse?.rate)) {
-    return null;
   }
   const rate = new Decimal(1)
     .dividedBy(inverse.rate)
@@ -44,5 +45,16 @@ export function applyRememberedRate(build, exchangeRates) {
     fxRate: remembered?.rate ?? null,
     fxSource: remembered?.source ?? null,
     fxDate: remembered?.date ?? null,
+  };
+}
+
+/** Returns the build's currency pair with its rate, source and date. */
+export function getConversion(build) {
+  return {
+    from: build.buyCurrency,
+    to: build.marketCurrency,
+    rate: build.fxRate,
+    source: build.fxSource,
+    date: build.fxDate,
   };
 }

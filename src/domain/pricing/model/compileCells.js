@@ -56,7 +56,7 @@ export function compileCells(source) {
 
 /** Returns an output for each of the model's guards, which is true when that subtotal is negative. */
 export function listGuardOutputs(model) {
-  return model.wholesale.guards.map(({ cell }) => ({
+  return model.guards.map(({ cell }) => ({
     cell,
     createReader: createIsNegativeReader,
   }));

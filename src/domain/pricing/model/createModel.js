@@ -120,6 +120,9 @@ export function createModel(input, plan, { hasDeal = false } = {}) {
     plan,
     netFob,
     wholesale,
+    guards: otherChain
+      ? [...wholesale.guards, ...otherWholesale.guards]
+      : wholesale.guards,
     store,
     restaurant,
     casePrice,

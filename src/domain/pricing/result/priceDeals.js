@@ -44,7 +44,7 @@ function priceDeal(deal, index, { input, model, getValue }) {
     ...input.build,
     deals: [deal],
   });
-  if (dealModel.wholesale.guards.some(guard => getDealValue(guard.cell) < 0)) {
+  if (dealModel.guards.some(guard => getDealValue(guard.cell) < 0)) {
     return {
       ok: false,
       errors: [

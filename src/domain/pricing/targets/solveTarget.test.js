@@ -159,3 +159,15 @@ describe('listPricePoints', () => {
     expect(listTargets(createInput(UK, { price: null }), null)).toEqual([]);
   });
 });
+
+test('reaches the current price when the allowance exceeds the net FOB', () => {
+  const input = createInput(inState('NY'), {
+    price: '5',
+    freightPerCase: '20',
+    depletionPerCase: '8',
+  });
+  const targetPrice = priceBuild(input).shelfPrice;
+  expect(
+    solveTarget({ ...input, targetPrice, solveFor: 'depletion' }).price,
+  ).toBe(targetPrice);
+});

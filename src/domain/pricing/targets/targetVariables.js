@@ -43,9 +43,12 @@ export const TARGET_VARIABLES = {
   depletion: {
     placeholderFields: { depletionPerCase: '0' },
     findCell: model => model.cellList.findCell('depletionPerCase'),
-    // A supplier cannot give back more than the net FOB.
+    // Never proposes more than the net FOB, unless the build already has more.
     getRange: (model, build) => ({
-      cheapest: createEvaluator(math, build)(model.netFob),
+      cheapest: math.max(
+        createEvaluator(math, build)(model.netFob),
+        math.constant(build.depletionPerCase ?? '0'),
+      ),
       dearest: ZERO,
     }),
     probes: [ZERO, ONE],

@@ -77,7 +77,7 @@ export function PreviewCard({
       accessory={
         isPricing && (
           <ActivityIndicator
-            aria-label={t('documents.sheet.pricing')}
+            accessibilityLabel={t('documents.sheet.pricing')}
             color={colors.accentText}
           />
         )

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components';
+import { ConversionsNotice } from './ConversionsNotice';
 import { isPricedAtCost } from './sheetWarnings';
 import { UnpricedNotice } from './UnpricedNotice';
 
@@ -20,6 +21,7 @@ export function SheetNotices({ form }) {
           message={t('documents.sheet.noMarginMessage')}
         />
       )}
+      <ConversionsNotice pricedProducts={pricedProducts} />
       {badges.map(badge => (
         <Notice key={badge} message={t(`documents.badgeNotes.${badge}`)} />
       ))}

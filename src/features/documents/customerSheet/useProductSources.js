@@ -39,7 +39,7 @@ function createHistorySource(history, text) {
     itemIds,
     readProduct(entryId) {
       const entry = history.readEntry(entryId);
-      return entry && { build: entry.buildSnapshot };
+      return entry && { build: entry.buildSnapshot, isFromHistory: true };
     },
     describeItem(entryId) {
       const entry = history.readEntry(entryId);

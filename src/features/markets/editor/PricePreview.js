@@ -25,7 +25,7 @@ function NoPreviewMessage({ market, pricing, onEnterRate }) {
     <View style={styles.messageRow}>
       <Icon name="information-outline" color="footerAccent" />
       <AppText
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         variant="caption"
         color="onFooter"
         maxFontSizeMultiplier={1.3}

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import {
   Button,
   Card,
@@ -37,7 +38,7 @@ export function SourceStep({
       icon: 'image-outline',
       read: onProgress => readers.readPickedPhoto('library', onProgress),
     },
-  ];
+  ].filter(({ key }) => key !== 'camera' || !Platform.isMacCatalyst);
 
   return (
     <Screen

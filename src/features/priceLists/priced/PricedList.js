@@ -1,7 +1,6 @@
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { ActionSheet, Screen } from '../../../components';
 import {
-  getListTerms,
   getProductName,
   isValidRow,
   searchEntries,
@@ -61,13 +60,8 @@ export function PricedList({ list, market, terms, entries }) {
     stores.priceLists.getState().saveList({ ...list, ...fields });
   const editTerms = () => setIsEditingTerms(true);
 
-  function selectMarket(nextMarket) {
-    const { exchangeRates } = stores.exchangeRates.getState();
-    updateList({
-      marketId: nextMarket.id,
-      terms: getListTerms({ list, market: nextMarket, exchangeRates }),
-    });
-  }
+  // The terms keep their own market and rate, and are converted for display.
+  const selectMarket = ({ id }) => updateList({ marketId: id });
 
   return (
     <Screen

@@ -1,15 +1,16 @@
-import { useMemo } from 'react';
 import {
-  AppText,
+  BasisControl,
   CurrencyInput,
   DecimalInput,
   DiscountsInput,
   InputRow,
+  ModeControl,
   OriginInput,
-  SegmentedControl,
 } from '../../../components';
 import {
+  getConversion,
   setBasis,
+  setBuildFields,
   setBuyCurrency,
   setExchangeRate,
   setMode,
@@ -18,12 +19,8 @@ import {
 } from '../../../domain/pricing';
 import { useTextContext } from '../../../i18n';
 import { useAppStore } from '../../../stores/AppContext';
-import { getModeKey } from '../../build/getModeKey';
 import { describeFieldError } from '../../build/useBuildField';
 import { ExchangeRateInput } from '../../exchangeRates/ExchangeRateInput';
-
-const BASES = ['FOB', 'EXW'];
-const MODES = ['stateside', 'direct'];
 
 /**
  * Edits what all rows of a list share. `onEdit` receives a function from terms to
@@ -41,23 +38,13 @@ export function TermsForm({ terms, market, needsOrigin, onEdit }) {
   const bindField = field => ({
     value: terms[field],
     error: getError(field),
-    onChange: value => onEdit(current => ({ ...current, [field]: value })),
+    onChange: value =>
+      onEdit(current => setBuildFields(current, { [field]: value })),
   });
   const editWith = setField => value =>
     onEdit(
       current => setField(current, value, { market, exchangeRates }).build,
     );
-  const { buyCurrency, marketCurrency, fxRate, fxSource, fxDate } = terms;
-  const conversion = useMemo(
-    () => ({
-      from: buyCurrency,
-      to: marketCurrency,
-      rate: fxRate,
-      source: fxSource,
-      date: fxDate,
-    }),
-    [buyCurrency, fxDate, fxRate, fxSource, marketCurrency],
-  );
   const perCase = t('common.perCase');
 
   return (
@@ -69,7 +56,7 @@ export function TermsForm({ terms, market, needsOrigin, onEdit }) {
         />
         {terms.buyCurrency !== market.currency && (
           <ExchangeRateInput
-            conversion={conversion}
+            conversion={getConversion(terms)}
             error={getError('fxRate')}
             onChange={exchangeRate =>
               onEdit(current => setExchangeRate(current, exchangeRate))
@@ -77,15 +64,7 @@ export function TermsForm({ terms, market, needsOrigin, onEdit }) {
           />
         )}
       </InputRow>
-      <SegmentedControl
-        label={t('build.basis')}
-        options={BASES.map(value => ({
-          value,
-          label: t(`product.basis.${value}`),
-        }))}
-        value={terms.basis}
-        onChange={editWith(setBasis)}
-      />
+      <BasisControl value={terms.basis} onChange={editWith(setBasis)} />
       {terms.basis === 'EXW' && (
         <DecimalInput
           label={t('build.freightToPort')}
@@ -101,18 +80,11 @@ export function TermsForm({ terms, market, needsOrigin, onEdit }) {
         )}
         onChange={bindField('discounts').onChange}
       />
-      <SegmentedControl
-        label={t('build.mode')}
-        options={MODES.map(value => ({
-          value,
-          label: t(`product.mode.${getModeKey(value, market)}`),
-        }))}
+      <ModeControl
+        market={market}
         value={terms.mode}
         onChange={mode => onEdit(current => setMode(current, mode))}
       />
-      <AppText variant="caption" color="secondaryText">
-        {t(`build.modeHints.${terms.mode}`)}
-      </AppText>
       <OriginInput
         label={t('priceLists.terms.origin')}
         value={terms.originCountry}

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   LabeledInput,
-  SegmentedControl,
+  OutletControl,
   Sheet,
 } from '../../../components';
 import { TermsForm } from './TermsForm';
 
-const OUTLETS = ['retail', 'list'];
 export const MAX_LIST_NAME_LENGTH = 80;
 
 /** Edits the name and the terms of a saved list. `onSave` receives the changed list fields. */
@@ -23,7 +22,7 @@ export function TermsSheet({
   const [name, setName] = useState(list.name);
   const [terms, setTerms] = useState(savedTerms);
 
-  function save() {
+  function saveTerms() {
     onClose();
     onSave({ name: name.trim() || list.name, marketId: market.id, terms });
   }
@@ -32,7 +31,7 @@ export function TermsSheet({
     <Sheet
       isOpen
       title={t('priceLists.terms.edit')}
-      footer={<Button label={t('common.save')} onPress={save} />}
+      footer={<Button label={t('common.save')} onPress={saveTerms} />}
       onClose={onClose}
     >
       <LabeledInput
@@ -41,12 +40,7 @@ export function TermsSheet({
         value={name}
         onChange={setName}
       />
-      <SegmentedControl
-        label={t('build.outlet')}
-        options={OUTLETS.map(value => ({
-          value,
-          label: t(`product.outlet.${value}`),
-        }))}
+      <OutletControl
         value={terms.outlet}
         onChange={outlet => setTerms({ ...terms, outlet })}
       />

@@ -1,0 +1,19 @@
+import { joinDetails } from '../../text';
+
+export function getProductName(build, { t }) {
+  return build.productName.trim() || t('common.untitledProduct');
+}
+
+/** Only the US says "stateside"; other markets say "in-country". */
+export function describeMode(mode, market, { t }) {
+  const isInCountry = mode === 'stateside' && market.country !== 'US';
+  return t(`product.mode.${isInCountry ? 'inCountry' : mode}`);
+}
+
+/** Returns the source and date of a conversion, such as "ECB · 8 Jan 2027". */
+export function describeExchangeRateSource({ source, date }, { t, format }) {
+  return joinDetails([
+    source && t(`exchangeRates.sources.${source}`),
+    date && format.formatDate(date),
+  ]);
+}

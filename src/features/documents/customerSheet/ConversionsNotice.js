@@ -1,0 +1,45 @@
+import { useMemo } from 'react';
+import { Notice } from '../../../components';
+import {
+  describeExchangeRateSource,
+  getConversion,
+} from '../../../domain/pricing';
+import { joinDetails } from '../../../domain/text';
+import { useTextContext } from '../../../i18n';
+
+/** Returns each distinct conversion behind the priced products. */
+function listConversions(pricedProducts) {
+  const entries = pricedProducts
+    .filter(
+      ({ build, result }) =>
+        result.ok && build.buyCurrency !== build.marketCurrency,
+    )
+    .map(({ build }) => getConversion(build))
+    .map(conversion => [Object.values(conversion).join(), conversion]);
+  return [...new Map(entries).values()];
+}
+
+/** Shows the user the exchange rates that the sheet itself must not show. */
+export function ConversionsNotice({ pricedProducts }) {
+  const text = useTextContext();
+  const conversions = useMemo(
+    () => listConversions(pricedProducts),
+    [pricedProducts],
+  );
+  const lines = conversions.map(conversion =>
+    joinDetails([
+      text.t('exchangeRates.label', conversion),
+      text.format.formatPlainNumber(conversion.rate),
+      describeExchangeRateSource(conversion, text),
+    ]),
+  );
+  return (
+    lines.length > 0 && (
+      <Notice
+        icon="swap-horizontal"
+        title={text.t('documents.sheet.conversions')}
+        message={lines.join('\n')}
+      />
+    )
+  );
+}
