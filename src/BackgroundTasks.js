@@ -5,7 +5,8 @@ import { useHistoryAutoSave } from './features/history/useHistoryAutoSave';
 import { useBillingStatus } from './features/pro';
 import { useDailyRateCheck } from './features/rates/useDailyRateCheck';
 import { useSyncSchedule } from './features/sync/useSyncSchedule';
-import { useWidgetTaps, useWidgetUpdates } from './features/widgets/useWidgets';
+import { useWidgetTaps } from './features/widgets/useWidgetTaps';
+import { useWidgetUpdates } from './features/widgets/useWidgetUpdates';
 
 /** Runs the work that lasts as long as the app and belongs to no screen. */
 export function BackgroundTasks() {

@@ -3,10 +3,11 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 
-/** Asks before a destructive action. */
+/** Asks before an action, which is styled as destructive by default. */
 export function ConfirmSheet({
   message,
   confirmLabel,
+  confirmVariant = 'danger',
   cancelLabel,
   onConfirm,
   ...sheetProps
@@ -17,7 +18,7 @@ export function ConfirmSheet({
       <AppText color="secondaryText">{message}</AppText>
       <Button
         label={confirmLabel}
-        variant="danger"
+        variant={confirmVariant}
         onPress={() => {
           sheetProps.onClose();
           onConfirm();

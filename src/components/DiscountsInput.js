@@ -21,12 +21,14 @@ export function DiscountsInput({ discounts, errors = [], onChange }) {
 
   function changeDiscount(index, value) {
     onChange(
-      discounts.map((other, position) => (position === index ? value : other)),
+      discounts.map((other, otherIndex) =>
+        otherIndex === index ? value : other,
+      ),
     );
   }
 
   function removeDiscount(index) {
-    onChange(discounts.filter((_, position) => position !== index));
+    onChange(discounts.filter((_, otherIndex) => otherIndex !== index));
   }
 
   return (

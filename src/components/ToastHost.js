@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -11,21 +12,22 @@ const LONG_DURATION_MS = 6000;
 const TAB_BAR_CLEARANCE = 72;
 
 /**
- * Shows a message over the header, where it covers no input. With `action`
- * (`{ label, onPress }`) it appears at the bottom, within reach of a thumb.
+ * Shows a message over the header, where it covers no input. With `onUndo`
+ * it appears at the bottom, within reach of a thumb.
  */
-export function showToast({ message, isError = false, action }) {
+export function showToast({ message, isError = false, onUndo }) {
   AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
     type: 'message',
     text1: message,
-    position: action ? 'bottom' : 'top',
-    visibilityTime: action || isError ? LONG_DURATION_MS : SHORT_DURATION_MS,
-    props: { isError, action },
+    position: onUndo ? 'bottom' : 'top',
+    visibilityTime: onUndo || isError ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    props: { isError, onUndo },
   });
 }
 
-function ToastMessage({ message, isError, action }) {
+function ToastMessage({ message, isError, onUndo }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View style={styles.toast}>
@@ -36,16 +38,16 @@ function ToastMessage({ message, isError, action }) {
       <AppText variant="action" color="onFooter" style={styles.message}>
         {message}
       </AppText>
-      {action && (
+      {onUndo && (
         <Touchable
           onPress={() => {
             Toast.hide();
-            action.onPress();
+            onUndo();
           }}
           style={styles.action}
         >
           <AppText variant="strong" color="footerAccent">
-            {action.label}
+            {t('common.undo')}
           </AppText>
         </Touchable>
       )}

@@ -1,5 +1,6 @@
 import { IconButton, Screen } from '../components';
 import { getMarketName } from '../domain/pricing';
+import { joinDetails } from '../domain/text';
 import { useBuildValue, useMarket } from '../features/build/useBuildField';
 import { DetailsContent } from '../features/details/DetailsContent';
 import { usePrintBuild } from '../features/documents/usePrintBuild';
@@ -10,9 +11,10 @@ export function DetailsScreen() {
   const printBuild = usePrintBuild();
   const market = useMarket();
   const productName = useBuildValue('productName').trim();
-  const subtitle = [productName, market && getMarketName(market, text)]
-    .filter(Boolean)
-    .join(' · ');
+  const subtitle = joinDetails([
+    productName,
+    market && getMarketName(market, text),
+  ]);
   return (
     <Screen
       title={text.t('build.actions.details')}

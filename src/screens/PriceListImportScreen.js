@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../components';
+import { NoMarketView } from '../features/build/NoMarketView';
 import { ImportFlow } from '../features/priceLists/import/ImportFlow';
-import { NoMarketMessage } from '../features/priceLists/NoMarketMessage';
 import { ProLockedView, usePro } from '../features/pro';
 import { useAppStore } from '../stores/AppContext';
 
@@ -24,7 +24,7 @@ export function PriceListImportScreen({ route }) {
   }
   return (
     <Screen title={t('priceLists.importList')}>
-      {isPro ? <NoMarketMessage /> : <ProLockedView feature="priceLists" />}
+      {isPro ? <NoMarketView /> : <ProLockedView feature="priceLists" />}
     </Screen>
   );
 }

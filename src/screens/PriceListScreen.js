@@ -1,5 +1,5 @@
 import { Screen } from '../components';
-import { NoMarketMessage } from '../features/priceLists/NoMarketMessage';
+import { NoMarketView } from '../features/build/NoMarketView';
 import { PricedList } from '../features/priceLists/priced/PricedList';
 import { usePricedList } from '../features/priceLists/usePricedList';
 import { ProLockedView, usePro } from '../features/pro';
@@ -16,7 +16,7 @@ export function PriceListScreen({ route }) {
   return (
     <Screen title={list?.name}>
       {!isPro && <ProLockedView feature="priceLists" />}
-      {isPro && !market && <NoMarketMessage />}
+      {isPro && !market && <NoMarketView />}
     </Screen>
   );
 }

@@ -3,6 +3,5 @@ import Clipboard from '@react-native-clipboard/clipboard';
 export function createClipboard() {
   return {
     copyText: async text => Clipboard.setString(text),
-    readText: () => Clipboard.getString(),
   };
 }

@@ -1,5 +1,6 @@
 import { generatePDF } from 'react-native-html-to-pdf';
 import Pdf from 'react-native-pdf';
+import { deleteTemporaryFile } from '../storage/deleteTemporaryFile';
 import { getColors, DEFAULT_THEME_ID } from '../theme/colors';
 import { convertPathToUri } from './files';
 
@@ -37,7 +38,7 @@ export function createPdfService(files) {
       const bytes = await files.readBytes(generatedUri);
       return await files.writeTemporaryFile({ name, bytes });
     } finally {
-      await files.deleteFile(generatedUri);
+      await deleteTemporaryFile(files, generatedUri);
     }
   }
 

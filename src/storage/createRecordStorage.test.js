@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-
 import {
   createFaultyStorage,
   failEveryWrite,
@@ -28,13 +27,13 @@ const listQuarantinedTexts = records =>
   records.listQuarantinedRecords().map(({ text }) => text);
 
 describe('persistence', () => {
-  test('a document survives a restart', () => {
+  test('a document persists across a restart', () => {
     const { storage, draft } = openStorage();
     draft.writeValue(NOTE);
     expect(openTexts(storage.texts).draft.readValue()).toEqual(NOTE);
   });
 
-  test('a record survives a restart', () => {
+  test('a record persists across a restart', () => {
     const { storage, notes } = openStorage();
     notes.saveRecord(NOTE);
     expect(openTexts(storage.texts).notes.listRecords()).toEqual([NOTE]);

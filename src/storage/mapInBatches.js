@@ -1,6 +1,6 @@
-const BATCH_SIZE = 50;
+import { yieldToEventLoop } from '../domain/scheduling';
 
-const yieldToEventLoop = () => new Promise(resolve => setTimeout(resolve, 0));
+const BATCH_SIZE = 50;
 
 /**
  * Concatenates the results of `mapBatch(batch)` over `items`, and lets input

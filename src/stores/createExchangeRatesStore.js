@@ -22,7 +22,7 @@ export function createExchangeRatesStore({ services, records }) {
     isFetching: false,
 
     /** Stores the rate of a pair, or forgets the pair when `rate` is not a positive number. */
-    rememberExchangeRate({ from, to, ...fields }) {
+    saveExchangeRate({ from, to, ...fields }) {
       const exchangeRates = { ...get().exchangeRates };
       const { success, output } = v.safeParse(ExchangeRateSchema, fields);
       if (success) {

@@ -3,7 +3,7 @@ import { MarketSchema } from '../domain/pricing';
 
 const FREE_MARKET_LIMIT = 1;
 
-function compareMarkets(first, second) {
+function compareBySortOrder(first, second) {
   return first.sortOrder - second.sortOrder || (first.id < second.id ? -1 : 1);
 }
 
@@ -16,7 +16,7 @@ export function createMarketsStore({ services, records, stores: { pro } }) {
     name: 'markets',
     schema: MarketSchema,
   });
-  const readMarkets = () => collection.listRecords().sort(compareMarkets);
+  const readMarkets = () => collection.listRecords().sort(compareBySortOrder);
   let allMarkets = readMarkets();
 
   function getVisibleState() {
@@ -44,7 +44,7 @@ export function createMarketsStore({ services, records, stores: { pro } }) {
 
   function saveMarket(market) {
     const otherMarkets = allMarkets.filter(({ id }) => id !== market.id);
-    setMarkets([...otherMarkets, writeMarket(market)].sort(compareMarkets));
+    setMarkets([...otherMarkets, writeMarket(market)].sort(compareBySortOrder));
   }
 
   function requireMarketSlot() {

@@ -28,7 +28,8 @@ export function createProStore({ services: { billing }, records }) {
       set({ activeRequest, failure: null });
       try {
         await sendRequest();
-      } catch {
+      } catch (error) {
+        console.warn(error);
         set({ failure });
       }
       set({ activeRequest: null });

@@ -6,7 +6,7 @@ import {
   renderApp,
 } from '../helpers/renderApp';
 
-test('acceptance check 1: a fresh install prices FOB 60 into the UK at 20% GP', async () => {
+test('a fresh install prices FOB 60 into the UK at 20% GP', async () => {
   await renderApp();
   await chooseOption('Country', 'United Kingdom');
   enterText('Retailer GP', '20');

@@ -15,7 +15,7 @@ async function readDutyAtStrength(abv) {
   return Number(duty.replace('+£', ''));
 }
 
-test('acceptance check 3: raising spirits from 40% to 45% raises duty by 12.5%', async () => {
+test('raising spirits from 40% to 45% raises duty by 12.5%', async () => {
   await renderApp(UK_EXAMPLE);
   await selectOption('Spirits');
 

@@ -3,7 +3,7 @@ import { NEW_YORK_MARKET } from '../helpers/examples';
 import { readFooterPrices } from '../helpers/footer';
 import { pressControl, renderApp, selectOption } from '../helpers/renderApp';
 
-test('acceptance check 8: spirits priced into Iowa carry an estimate badge', async () => {
+test('spirits priced into Iowa carry an estimate badge', async () => {
   await renderApp({
     isPro: true,
     markets: [NEW_YORK_MARKET, { country: 'US', state: 'IA', gpPercent: '25' }],

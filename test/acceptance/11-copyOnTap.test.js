@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { UK_EXAMPLE } from '../helpers/examples';
 import { pressControl, renderApp } from '../helpers/renderApp';
 
-test('acceptance check 11: tapping the shelf price copies it', async () => {
+test('tapping the shelf price copies it', async () => {
   const { clipboard } = await renderApp(UK_EXAMPLE);
 
   await pressControl(/^Copy shelf price/);

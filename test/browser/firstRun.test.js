@@ -43,7 +43,7 @@ test.each([
   ['UK', enterUkExample, ['£94.45', '£7.87', '£11.81']],
   ['New York', enterNewYorkExample, ['$200.23', '$16.69', '$24.90']],
 ])(
-  'the %s example, typed on a fresh install, survives a restart',
+  'the %s example, typed on a fresh install, persists across a restart',
   async (_, enterExample, expectedPrices) => {
     const app = await openApp();
 

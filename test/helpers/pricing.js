@@ -11,7 +11,11 @@ import { createI18n } from '../../src/i18n/createI18n';
 export const PRICING_DATE = '2027-01-15';
 
 export const UK = { country: 'UK' };
-export const inState = (state, fields) => ({ country: 'US', state, ...fields });
+export const createStateFields = (state, fields) => ({
+  country: 'US',
+  state,
+  ...fields,
+});
 export const importFrom = (originCountry, fields) => ({
   mode: 'direct',
   originCountry,

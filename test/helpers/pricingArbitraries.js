@@ -9,7 +9,7 @@ import {
   PRODUCT_TYPES,
   setRateOverride,
 } from '../../src/domain/pricing';
-import { createInput, inState } from './pricing';
+import { createInput, createStateFields } from './pricing';
 
 export const PROPERTY_OPTIONS = { seed: 20270110, numRuns: 150 };
 
@@ -19,8 +19,10 @@ export const createAmountArbitrary = (min, max) =>
     .map(cents => (cents / 100).toFixed(2));
 
 const locations = fc.oneof(
-  fc.constantFrom(...listRegions('US')).map(state => inState(state)),
-  fc.constantFrom(...CONTROL_FORMULA_STATES, 'WA').map(state => inState(state)),
+  fc.constantFrom(...listRegions('US')).map(state => createStateFields(state)),
+  fc
+    .constantFrom(...CONTROL_FORMULA_STATES, 'WA')
+    .map(state => createStateFields(state)),
   fc
     .constantFrom(null, ...listRegions('UK'))
     .map(state => ({ country: 'UK', state })),

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import axios from 'axios';
-import { setUpHosts } from '../helpers/setUpHosts';
 import { NEW_YORK_EXAMPLE } from '../helpers/examples';
 import { enterText, renderApp, restartApp } from '../helpers/renderApp';
+import { setUpHosts } from '../helpers/setUpHosts';
 
 const FIELD_LABEL = 'EUR → USD';
 
@@ -47,7 +47,7 @@ test('the daily rate prices the build', async () => {
   expect(screen.getByLabelText('Copy shelf price, $24.90')).toBeOnTheScreen();
 });
 
-test("the source and the file's own date survive a restart", async () => {
+test("the source and the file's own date persist across a restart", async () => {
   const services = await renderBuild();
   await fetchDailyRate();
 

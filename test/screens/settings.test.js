@@ -30,7 +30,7 @@ test('choosing Spanish translates the app at once', async () => {
   expect(screen.getByRole('tab', { name: 'Ajustes' })).toBeOnTheScreen();
 });
 
-test('the chosen language survives a restart', async () => {
+test('the chosen language persists across a restart', async () => {
   const services = await openSettings();
   await selectOption('Español');
   await restartApp(services);

@@ -38,7 +38,7 @@ function renderWithSupplier() {
     },
     seed({ suppliers, exchangeRates }) {
       suppliers.getState().saveSupplier(SUPPLIER);
-      exchangeRates.getState().rememberExchangeRate({
+      exchangeRates.getState().saveExchangeRate({
         from: 'EUR',
         to: 'USD',
         rate: '1.17',

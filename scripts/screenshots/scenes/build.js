@@ -12,7 +12,7 @@ const withBuild = (example, fields) => ({
   ...example,
   build: { ...example.build, ...fields },
 });
-const inState = state => ({
+const createStateFields = state => ({
   markets: [{ country: 'US', state, gpPercent: '25' }],
   build: { ...SPIRITS, price: '150.27' },
 });
@@ -42,8 +42,8 @@ export const SCENES = [
     name: 'missingRate',
     options: withBuild(NEW_YORK_EXAMPLE, { originCountry: 'LB' }),
   },
-  { name: 'controlStateLocked', options: inState('NC') },
-  { name: 'estimate', options: { ...inState('IA'), isPro: true } },
+  { name: 'controlStateLocked', options: createStateFields('NC') },
+  { name: 'estimate', options: { ...createStateFields('IA'), isPro: true } },
   {
     name: 'originSheet',
     options: NEW_YORK_EXAMPLE,
@@ -73,7 +73,7 @@ export const SCENES = [
   { name: 'details', options: NEW_YORK_EXAMPLE, prepare: openDetails },
   {
     name: 'detailsControlState',
-    options: { ...inState('NC'), isPro: true },
+    options: { ...createStateFields('NC'), isPro: true },
     prepare: openDetails,
   },
   {

@@ -19,18 +19,18 @@ const MANY_MARKETS = {
   ],
   build: NEW_YORK_EXAMPLE.build,
   seed(stores) {
-    const { rememberExchangeRate } = stores.exchangeRates.getState();
+    const { saveExchangeRate } = stores.exchangeRates.getState();
     const quote = { from: 'EUR', source: 'ecb', date: '2027-01-08' };
-    rememberExchangeRate({ ...quote, to: 'USD', rate: '1.17' });
-    rememberExchangeRate({ ...quote, to: 'GBP', rate: '0.87' });
-    rememberExchangeRate({ ...quote, to: 'AUD', rate: '1.75' });
+    saveExchangeRate({ ...quote, to: 'USD', rate: '1.17' });
+    saveExchangeRate({ ...quote, to: 'GBP', rate: '0.87' });
+    saveExchangeRate({ ...quote, to: 'AUD', rate: '1.75' });
   },
 };
 const LARGE_PRICES = {
   ...MANY_MARKETS,
   build: { ...MANY_MARKETS.build, price: '198765.43' },
 };
-const inState = (state, fields) => ({
+const createStateFields = (state, fields) => ({
   isPro: true,
   markets: [{ country: 'US', state }],
   build: { category: 'spirits', productType: 'gin', abv: '40', price: '150' },
@@ -107,13 +107,17 @@ export const SCENES = [
   },
   {
     name: 'editorControlState',
-    options: inState('OR'),
+    options: createStateFields('OR'),
     async prepare(app) {
       await openEditor(app);
       await app.pressControl(app.t('markets.control.editFormula'));
     },
   },
-  { name: 'editorMissingRate', options: inState('PA'), prepare: openEditor },
+  {
+    name: 'editorMissingRate',
+    options: createStateFields('PA'),
+    prepare: openEditor,
+  },
   {
     name: 'editorRemoved',
     options: MANY_MARKETS,

@@ -42,16 +42,16 @@ const withBuild = (options, fields) => ({
 });
 
 function seedExchangeRates({ exchangeRates }) {
-  const { rememberExchangeRate } = exchangeRates.getState();
+  const { saveExchangeRate } = exchangeRates.getState();
   const date = '2027-01-08';
-  rememberExchangeRate({
+  saveExchangeRate({
     from: 'EUR',
     to: 'GBP',
     rate: '0.87',
     source: 'ecb',
     date,
   });
-  rememberExchangeRate({
+  saveExchangeRate({
     from: 'EUR',
     to: 'AUD',
     rate: '1.75',

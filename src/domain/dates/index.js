@@ -1,12 +1,10 @@
-const MILLISECONDS_PER_DAY = 86_400_000;
+import { lightFormat } from 'date-fns/lightFormat';
 
-const padToTwoDigits = value => String(value).padStart(2, '0');
+const MILLISECONDS_PER_DAY = 86_400_000;
 
 /** Returns the calendar date of `instant` in the device's time zone. */
 export function getLocalDate(instant) {
-  const month = padToTwoDigits(instant.getMonth() + 1);
-  const day = padToTwoDigits(instant.getDate());
-  return `${instant.getFullYear()}-${month}-${day}`;
+  return lightFormat(instant, 'yyyy-MM-dd');
 }
 
 /** Adds `dayCount`, which may be negative, to a YYYY-MM-DD date. */

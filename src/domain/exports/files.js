@@ -15,7 +15,7 @@ function sanitizeNamePart(part) {
 }
 
 /** Returns `{ name, mimeType }`, with a name that every file system accepts. */
-export function describeFile(nameParts, extension) {
+export function createFileMetadata(nameParts, extension) {
   const baseName = nameParts
     .map(sanitizeNamePart)
     .filter(Boolean)

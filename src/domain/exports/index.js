@@ -16,6 +16,5 @@ export {
   describeStatus,
 } from './customerSheet/describeCustomerSheet';
 export { getPageSize } from './html/renderPages';
-export { getProductName, joinDetails } from './labels';
 export { createPriceListCsv } from './priceList/createPriceListCsv';
 export { createPriceListWorkbook } from './priceList/createPriceListWorkbook';

@@ -1,12 +1,5 @@
 import { describeBadge } from '../pricing';
-
-export function joinDetails(parts) {
-  return parts.filter(Boolean).join(' · ');
-}
-
-export function getProductName(build, { t }) {
-  return build.productName.trim() || t('common.untitledProduct');
-}
+import { joinDetails } from '../text';
 
 export function describePackAndAbv(product, { format }) {
   return joinDetails([

@@ -8,15 +8,14 @@ export {
 export {
   createListBuild,
   createListTerms,
-  getListBuilds,
   getListTerms,
-  getProductName,
+  getRowName,
 } from './listBuilds';
 export {
   findLayouts,
   isMappingComplete,
   listColumns,
-  rememberMapping,
+  serializeMapping,
   restoreMapping,
   setColumn,
   suggestDefaults,

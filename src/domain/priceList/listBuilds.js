@@ -3,11 +3,10 @@ import {
   createRowBuild,
   moveBuildToMarket,
 } from '../pricing';
-import { isValidRow } from './rows/validateRow';
 import { foldText } from './text';
 
 /** Returns the row's name with its producer and vintage, unless the name already has them. */
-export function getProductName({ name, producer, vintage }) {
+export function getRowName({ name, producer, vintage }) {
   const hasProducer =
     !producer || foldText(name).includes(foldText(producer).split(',')[0]);
   const hasVintage = !vintage || name.includes(vintage);
@@ -29,13 +28,5 @@ export const getListTerms = ({ list, market, exchangeRates }) =>
 
 /** Returns the complete Build of one valid row. A row without an origin takes that of `terms`. */
 export function createListBuild(terms, row) {
-  return { ...createRowBuild(terms, row), productName: getProductName(row) };
-}
-
-/** Returns `{row, build}` for each valid row of `list`. */
-export function getListBuilds({ list, market, exchangeRates }) {
-  const terms = getListTerms({ list, market, exchangeRates });
-  return list.rows
-    .filter(isValidRow)
-    .map(row => ({ row, build: createListBuild(terms, row) }));
+  return { ...createRowBuild(terms, row), productName: getRowName(row) };
 }

@@ -1,11 +1,11 @@
-import { getProductName } from './listBuilds';
+import { getRowName } from './listBuilds';
 import { foldText } from './text';
 
 const searchTexts = new WeakMap();
 
 function getSearchText(row) {
   if (!searchTexts.has(row)) {
-    searchTexts.set(row, foldText(getProductName(row)));
+    searchTexts.set(row, foldText(getRowName(row)));
   }
   return searchTexts.get(row);
 }

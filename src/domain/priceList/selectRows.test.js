@@ -1,4 +1,4 @@
-import { getProductName, searchEntries, sortEntries } from '.';
+import { getRowName, searchEntries, sortEntries } from '.';
 
 const createEntry = (name, outletPrice) => ({
   row: { name, producer: '', vintage: '' },
@@ -30,9 +30,9 @@ test.each([
   ['Brut', 'Belnero Brut 2019'],
   ['Belnero Brut 2019', 'Belnero Brut 2019'],
 ])(
-  'getProductName adds the producer and the vintage to "%s" once',
+  'getRowName adds the producer and the vintage to "%s" once',
   (name, expectedName) => {
-    expect(getProductName({ name, producer: 'Belnero', vintage: '2019' })).toBe(
+    expect(getRowName({ name, producer: 'Belnero', vintage: '2019' })).toBe(
       expectedName,
     );
   },

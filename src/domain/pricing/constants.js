@@ -67,3 +67,4 @@ export const LIMITS = {
 export const BASES = ['FOB', 'EXW'];
 export const MODES = ['stateside', 'direct'];
 export const OUTLETS = ['retail', 'list'];
+export const PROFIT_KINDS = ['margin', 'markup'];

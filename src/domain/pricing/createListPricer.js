@@ -22,7 +22,8 @@ export function createRowBuild(template, row) {
   };
 }
 
-const PROFILE_FIELDS = [
+/** The row fields that select rates. Rows that agree on them differ only in price. */
+export const PROFILE_FIELDS = [
   'priceUnit',
   'category',
   'productType',

@@ -1,6 +1,7 @@
+import { joinDetails } from '../text';
 import { fixedPointArithmetic } from './arithmetic/fixedPointArithmetic';
 import { formulaArithmetic } from './arithmetic/formulaArithmetic';
-import { createTextReader } from './arithmetic/lines';
+import { createDecimalTextReader } from './arithmetic/lines';
 import { mapTerms } from './model/cells';
 import { compileCells } from './model/compileCells';
 import { evaluateBuild } from './priceBuild';
@@ -40,7 +41,7 @@ function describeCell(cell, build, text) {
 
 function describeSource(rate, text) {
   const { source, sourceDate, checked } = describeRateSource(rate, text);
-  return [source, sourceDate, checked].filter(Boolean).join(' · ');
+  return joinDetails([source, sourceDate, checked]);
 }
 
 function getRole(cell) {
@@ -60,7 +61,7 @@ function createValueGetter({ cellList }, build) {
     evaluate ??= compileCells({
       outputs: cellList.cells.map(cell => ({
         cell,
-        createReader: createTextReader,
+        createReader: createDecimalTextReader,
       })),
       variableCell: cellList.findCell('price'),
       build,

@@ -32,10 +32,15 @@ export {
   OUTLETS,
   PRICE_ENDINGS,
   PRODUCT_TYPES,
+  PROFIT_KINDS,
   PURCHASE_CURRENCIES,
   STEP_KINDS,
 } from './constants';
-export { createListPricer, createRowBuild } from './createListPricer';
+export {
+  createListPricer,
+  createRowBuild,
+  PROFILE_FIELDS,
+} from './createListPricer';
 export {
   createSpreadsheetModel,
   resolveFormula,
@@ -66,6 +71,7 @@ export {
 export {
   addStep,
   canRemoveStep,
+  getEquivalentPercent,
   getWholesaleMargin,
   listStepUnits,
   moveStep,
@@ -79,6 +85,7 @@ export { getFxSensitivity, getUpcomingChanges } from './outlook';
 export { getOverrideScope } from './plan/overrideScope';
 export { needsControlFormula } from './plan/planStateControl';
 export { priceBuild } from './priceBuild';
+export { getSolutionChange, getStepsChange } from './result/differences';
 export {
   BuildSchema,
   CurrencySchema,

@@ -3,8 +3,8 @@ import { decimalArithmetic } from './arithmetic/decimalArithmetic';
 import { createError } from './checkNumber';
 import { createEvaluator } from './model/cells';
 import { prepareModel } from './model/prepareModel';
+import { calculateSale, listTiers } from './result/calculateSale';
 import { createBreakdown } from './result/createBreakdown';
-import { describeSale, listTiers } from './result/describeSale';
 import { listNotices } from './result/listNotices';
 import { listSteps } from './result/listSteps';
 import { priceCheckout } from './result/priceCheckout';
@@ -26,7 +26,7 @@ export function evaluateBuild(input) {
     : { model, badges, getValue };
 }
 
-function describeSalesTax({ vat, gst }) {
+function getSalesTax({ vat, gst }) {
   const salesTax = vat ?? gst;
   return salesTax
     ? { kind: salesTax.schedule.kind, percent: salesTax.rate.amount }
@@ -45,7 +45,7 @@ export function priceBuild(input) {
   const tiers = listTiers(model, getValue);
   const list = {
     multiple: market.onPremMultiple,
-    ...describeSale(model.list, model.restaurant, getValue),
+    ...calculateSale(model.list, model.restaurant, getValue),
   };
   const sale = isRetail ? tiers[0] : list;
   const price = getValue((isRetail ? model.tiers[0] : model.list).price);
@@ -59,7 +59,7 @@ export function priceBuild(input) {
     outletPrice: sale.price,
     netFob: roundToCents(getValue(model.netFob)),
     landedCost: roundToCents(getValue(model.wholesale.landedCost)),
-    salesTax: describeSalesTax(plan.retail),
+    salesTax: getSalesTax(plan.retail),
     tiers,
     list,
     glass: priceGlass(model, getValue, input),

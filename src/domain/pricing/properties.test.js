@@ -40,12 +40,12 @@ test('the shelf price never falls as the cost rises', () => {
     pricingInputs,
     createAmountArbitrary(0, 5),
     (input, increase) => {
-      const dearer = editBuild(input, {
+      const higherCostInput = editBuild(input, {
         price: new Decimal(input.build.price).plus(increase).toFixed(),
       });
-      expect(Number(priceBuild(dearer).shelfPrice)).toBeGreaterThanOrEqual(
-        Number(priceBuild(input).shelfPrice),
-      );
+      expect(
+        Number(priceBuild(higherCostInput).shelfPrice),
+      ).toBeGreaterThanOrEqual(Number(priceBuild(input).shelfPrice));
     },
   );
 });

@@ -4,7 +4,7 @@ import {
   findStep,
   getCharge,
   importFrom,
-  inState,
+  createStateFields,
   priceFields,
   UK,
 } from '../../../test/helpers/pricing';
@@ -173,7 +173,7 @@ test.each([
   [12, 1000, 3.170064],
 ])('TTB: %i × %i ml of spirits is %d gallons', (units, sizeMl, gallons) => {
   const result = priceFields(
-    inState('NY'),
+    createStateFields('NY'),
     importFrom('US', { category: 'spirits', abv: '50', units, sizeMl }),
   );
   expect(getCharge(result, 'us-federal-excise') / 13.5).toBeCloseTo(gallons, 8);
@@ -187,7 +187,7 @@ test.each([
   (productType, expected) => {
     expect(
       getCharge(
-        priceFreeBottle(inState('MA'), { productType }),
+        priceFreeBottle(createStateFields('MA'), { productType }),
         'us-ma-excise',
       ),
     ).toBeCloseTo(expected, 2);
@@ -196,6 +196,9 @@ test.each([
 
 test('North Carolina ABC: a case at $150.27 is $23.95 on the shelf and $27.70 to a licensee', () => {
   expect(
-    priceFields(inState('NC'), { category: 'spirits', price: '150.27' }),
+    priceFields(createStateFields('NC'), {
+      category: 'spirits',
+      price: '150.27',
+    }),
   ).toMatchObject({ shelfPrice: '23.95', bottlePrice: '27.70' });
 });

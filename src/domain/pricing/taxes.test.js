@@ -5,7 +5,7 @@ import {
   findStep,
   getCharge,
   importFrom,
-  inState,
+  createStateFields,
   overrideRate,
   priceFields,
   UK,
@@ -18,7 +18,7 @@ import {
   setRateOption,
 } from '.';
 
-const NEW_YORK = inState('NY');
+const NEW_YORK = createStateFields('NY');
 const SPIRITS = { category: 'spirits' };
 
 const enableOption = (input, optionId) =>
@@ -113,7 +113,7 @@ describe('skipped steps', () => {
     ],
     [
       'duty-paid',
-      inState('KY', { costStart: 'dutyPaid' }),
+      createStateFields('KY', { costStart: 'dutyPaid' }),
       {},
       'us-ky-wholesale-tax',
       'dutyPaid',
@@ -146,14 +146,14 @@ describe('special bases', () => {
 
   test('South Carolina’s surtax is on its excise and case fee', () => {
     expect(
-      getCharge(priceFields(inState('SC'), SPIRITS), 'us-sc-surtax'),
+      getCharge(priceFields(createStateFields('SC'), SPIRITS), 'us-sc-surtax'),
     ).toBeCloseTo(0.09 * (9 * 0.71825 + 5.36), 8);
   });
 
   test('South Dakota’s 2% is on the net FOB', () => {
     expect(
       getCharge(
-        priceFields(inState('SD'), { freightPerCase: '12' }),
+        priceFields(createStateFields('SD'), { freightPerCase: '12' }),
         'us-sd-purchase-tax',
       ),
     ).toBe(1.2);
@@ -161,13 +161,14 @@ describe('special bases', () => {
 
   test('Washington’s fees are shares of revenue', () => {
     expect(
-      priceFields(inState('WA'), { ...SPIRITS, price: '95' }),
+      priceFields(createStateFields('WA'), { ...SPIRITS, price: '95' }),
     ).toMatchObject({ casePrice: '100.00', shelfPrice: '12.55' });
   });
 
   test('taxes on the retail sale are added at checkout', () => {
     expect(
-      priceFields(inState('WA'), { ...SPIRITS, price: '95' }).checkout,
+      priceFields(createStateFields('WA'), { ...SPIRITS, price: '95' })
+        .checkout,
     ).toMatchObject({
       taxes: [{ amount: '2.57' }, { amount: '2.83' }],
       total: '17.95',
@@ -175,8 +176,8 @@ describe('special bases', () => {
   });
 
   test('the list price of a retail build includes the taxes on restaurants', () => {
-    expect(priceFields(inState('KS')).listPrice).toBe(
-      priceFields(inState('KS'), { outlet: 'list' }).listPrice,
+    expect(priceFields(createStateFields('KS')).listPrice).toBe(
+      priceFields(createStateFields('KS'), { outlet: 'list' }).listPrice,
     );
   });
 
@@ -278,7 +279,13 @@ describe('badges', () => {
     ['a secondary source', UK, {}, '2027-02-01', 'unverified'],
     ['an unverified zero rate', UK, importFrom('FR'), '2027-01-15', null],
     ['an expired rate', { country: 'AU' }, SPIRITS, '2027-02-01', 'outOfDate'],
-    ['an estimate state', inState('IA'), {}, '2027-01-15', 'estimate'],
+    [
+      'an estimate state',
+      createStateFields('IA'),
+      {},
+      '2027-01-15',
+      'estimate',
+    ],
   ])('%s', (description, market, build, date, expectedBadge) => {
     expect(priceFields(market, build, { date }).badge).toBe(expectedBadge);
   });
@@ -329,7 +336,7 @@ describe('listRateRows', () => {
   test('a fixed charge that is marked up costs its own amount', () => {
     expect(
       findRow(
-        createInput(inState('OR'), { ...SPIRITS, price: '120' }),
+        createInput(createStateFields('OR'), { ...SPIRITS, price: '120' }),
         'us-or-upper-tier-charge',
       ).costPerCase,
     ).toBe('14.45');
@@ -338,7 +345,7 @@ describe('listRateRows', () => {
   test('a rate that shares a step has its own cost', () => {
     expect(
       findRow(
-        createInput(inState('NC'), { ...SPIRITS, price: '150.27' }),
+        createInput(createStateFields('NC'), { ...SPIRITS, price: '150.27' }),
         'us-nc-additional-markup',
       ).costPerCase,
     ).toBe('7.48');

@@ -20,7 +20,7 @@ function doRangesIntersect([firstStart, firstEnd], [secondStart, secondEnd]) {
   return firstStart <= secondEnd && secondStart <= firstEnd;
 }
 
-/** A row with a list outranks a row without one, so only like rows conflict. */
+/** A row with a list hasHigherPriority a row without one, so only like rows conflict. */
 function doListsConflict(first, second) {
   return first && second
     ? first.some(item => second.includes(item))

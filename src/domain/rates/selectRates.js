@@ -73,7 +73,7 @@ function scoreRate(rate, query) {
   );
 }
 
-function outranks(candidate, best) {
+function hasHigherPriority(candidate, best) {
   return candidate.score === best.score
     ? (candidate.rate.effectiveFrom ?? '') > (best.rate.effectiveFrom ?? '')
     : candidate.score > best.score;
@@ -102,7 +102,7 @@ export function selectRates(scheduleRates, query) {
     }
     const component = rate.component ?? 'main';
     const best = bestByComponent[component];
-    if (!best || outranks({ rate, score }, best)) {
+    if (!best || hasHigherPriority({ rate, score }, best)) {
       bestByComponent[component] = { rate, score };
     }
   });

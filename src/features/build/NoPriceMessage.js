@@ -6,27 +6,27 @@ import { spacing } from '../../theme';
 import { usePro } from '../pro';
 import { describeNoPrice } from './describeNoPrice';
 
-/** Says why there is no price, with the remedy if no input on Build holds it. */
-export function NoPriceMessage({ result, marketId, onEnterRate }) {
+/** Says why there is no price, with a button if no visible input can correct it. */
+export function NoPriceMessage({ result, message, marketId, onEnterRate }) {
   const text = useTextContext();
   const navigation = useNavigation();
   const { requirePro } = usePro();
 
-  function getRemedy() {
+  function getRecoveryAction() {
     if (result.needsPro) {
       return {
         label: text.t('pro.unlock'),
         onPress: () => requirePro('controlStates'),
       };
     }
-    const [{ field, params }] = result.errors;
+    const { field, params } = result.errors[0] ?? {};
     if (field === 'rate') {
       return {
         label: text.t('build.enterRate'),
         onPress: () => onEnterRate(params.rateId),
       };
     }
-    if (field.startsWith('market.')) {
+    if (marketId && field.startsWith('market.')) {
       return {
         label: text.t('build.editMarket'),
         onPress: () => navigation.navigate('MarketEditor', { marketId }),
@@ -35,10 +35,12 @@ export function NoPriceMessage({ result, marketId, onEnterRate }) {
     return null;
   }
 
-  const remedy = getRemedy();
+  const recoveryAction = getRecoveryAction();
   return (
     <View style={styles.row}>
-      {!remedy && <Icon name="information-outline" color="footerAccent" />}
+      {!recoveryAction && (
+        <Icon name="information-outline" color="footerAccent" />
+      )}
       <AppText
         accessibilityLiveRegion="polite"
         variant="caption"
@@ -46,9 +48,9 @@ export function NoPriceMessage({ result, marketId, onEnterRate }) {
         maxFontSizeMultiplier={1.3}
         style={styles.message}
       >
-        {describeNoPrice(result, text)}
+        {message ?? describeNoPrice(result, text)}
       </AppText>
-      {remedy && <Button isCompact {...remedy} />}
+      {recoveryAction && <Button isCompact {...recoveryAction} />}
     </View>
   );
 }

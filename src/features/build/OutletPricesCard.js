@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Button, Card, ListRow, RateBadge } from '../../components';
+import { AppText, Button, Card } from '../../components';
 import { getDefaultServingMl } from '../../domain/pricing';
 import { useTextContext } from '../../i18n';
 import { useAppStore } from '../../stores/AppContext';
 import { BuildDecimalInput } from './BuildDecimalInput';
 import { describeNoPrice } from './describeNoPrice';
-import { describeOutletPrices } from './describeOutletPrices';
+import { OutletPriceRows } from './OutletPriceRows';
 import { useBuildValue, useMarket } from './useBuildField';
-import { useCopyPrice } from './useCopyPrice';
 import { withDeferredPricing } from './withDeferredPricing';
 
 function describeSalesTax({ salesTax }, { t, format }) {
@@ -20,9 +19,8 @@ function describeSalesTax({ salesTax }, { t, format }) {
     : t('build.excludesSalesTax');
 }
 
-function OutletPriceRows({ input, result }) {
+function OutletPrices({ input, result }) {
   const text = useTextContext();
-  const copyPrice = useCopyPrice();
   if (!result.ok) {
     return (
       <AppText color="secondaryText">{describeNoPrice(result, text)}</AppText>
@@ -30,16 +28,7 @@ function OutletPriceRows({ input, result }) {
   }
   return (
     <View>
-      {describeOutletPrices(result, input.build, text).map(row => (
-        <ListRow
-          key={row.key}
-          title={row.title}
-          caption={row.caption}
-          badge={<RateBadge badge={row.badge} />}
-          value={text.format.formatMoney(row.price, result.currency)}
-          onPress={() => copyPrice(row.price, result.currency)}
-        />
-      ))}
+      <OutletPriceRows build={input.build} result={result} />
       <AppText variant="caption" color="secondaryText">
         {describeSalesTax(result, text)}
       </AppText>
@@ -47,7 +36,7 @@ function OutletPriceRows({ input, result }) {
   );
 }
 
-const LiveOutletPriceRows = withDeferredPricing(OutletPriceRows);
+const LiveOutletPrices = withDeferredPricing(OutletPrices);
 
 function ServingInput() {
   const { t, format } = useTextContext();
@@ -85,7 +74,7 @@ export function OutletPricesCard() {
       }
     >
       {isList && <ServingInput />}
-      <LiveOutletPriceRows />
+      <LiveOutletPrices />
     </Card>
   );
 }

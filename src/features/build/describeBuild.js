@@ -1,16 +1,9 @@
 import { getMarketName } from '../../domain/pricing';
-
-export function joinDetails(details) {
-  return details.filter(Boolean).join(' · ');
-}
+import { joinDetails } from '../../domain/text';
 
 /** Returns "Sancerre 2025 · New York". */
 export function describeBuildInMarket({ build, market }, text) {
   return joinDetails([build.productName.trim(), getMarketName(market, text)]);
-}
-
-export function getProductName(build, t) {
-  return build.productName.trim() || t('common.untitledProduct');
 }
 
 /** Returns the column labels of the case, bottle and shelf (or list) prices. */

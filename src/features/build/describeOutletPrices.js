@@ -1,4 +1,5 @@
 import { describeSchedule, describeTier } from '../../domain/pricing';
+import { joinDetails } from '../../domain/text';
 
 /** Returns "33% GP · $8.21 a bottle", or null where the state keeps the profit. */
 function describeProfit({ actualGpPercent, profit }, currency, { t, format }) {
@@ -12,12 +13,10 @@ function describeProfit({ actualGpPercent, profit }, currency, { t, format }) {
 }
 
 function describeCaption(outletPrice, currency, text) {
-  return [
+  return joinDetails([
     outletPrice.isMinimumPrice && text.t('build.legalMinimum'),
     describeProfit(outletPrice, currency, text),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 function describeTierRow(tier, { currency }, text) {

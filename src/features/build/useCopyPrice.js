@@ -1,4 +1,4 @@
-import { showToast } from '../../components';
+import { reportFailure, showToast } from '../../components';
 import { useTextContext } from '../../i18n';
 import { useServices } from '../../stores/AppContext';
 
@@ -11,8 +11,8 @@ export function useCopyPrice() {
       await clipboard.copyText(format.formatPlainNumber(amount));
       const price = format.formatMoney(amount, currency);
       showToast({ message: t('build.copied', { price }) });
-    } catch {
-      showToast({ message: t('build.copyFailed'), isError: true });
+    } catch (error) {
+      reportFailure(t('build.copyFailed'), error);
     }
   };
 }

@@ -11,10 +11,7 @@ export function useStartNewBuild() {
     state.startNewBuild();
     showToast({
       message: t('build.newBuildStarted'),
-      action: {
-        label: t('common.undo'),
-        onPress: () => state.openBuild(state.build),
-      },
+      onUndo: () => state.openBuild(state.build),
     });
   };
 }

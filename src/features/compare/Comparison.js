@@ -2,15 +2,15 @@ import { useState } from 'react';
 import {
   Button,
   Card,
+  Columns,
   IconButton,
   OriginInput,
   Screen,
 } from '../../components';
-import { Columns } from '../../components/Columns';
 import { validateBuild } from '../../domain/pricing';
+import { joinDetails } from '../../domain/text';
 import { useTextContext } from '../../i18n';
 import { useAppStore } from '../../stores/AppContext';
-import { joinDetails } from '../build/describeBuild';
 import { NoPriceView } from '../build/NoPriceView';
 import { ComparisonExportSheet } from '../documents/ComparisonExportSheet';
 import { ExchangeRatesCard } from '../exchangeRates/ExchangeRatesCard';

@@ -1,28 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Button, Card, RateBadge, showTab } from '../../components';
+import { Button, Card, FigureTable, RateBadge } from '../../components';
 import { useTextContext } from '../../i18n';
-import { useAppStore } from '../../stores/AppContext';
-import { describeMarketPrice } from '../markets/describeMarket';
-import { RateDetailsSheet } from '../rates/RateDetailsSheet';
 import { formatPrices, listPriceLabels } from '../build/describeBuild';
-import { FigureTable } from '../../components/FigureTable';
+import { describeMarketPrice } from '../markets/describeMarket';
+import { useMarketActions } from '../markets/useMarketActions';
+import { RateDetailsSheet } from '../rates/RateDetailsSheet';
 import { getCurrencyPair } from './currencyPairs';
 
 export function ComparisonTable({ rows, outlet, rates }) {
   const text = useTextContext();
   const { t, format } = text;
-  const navigation = useNavigation();
-  const selectMarket = useAppStore('build', state => state.selectMarket);
+  const { priceInMarket } = useMarketActions();
   const [missingRate, setMissingRate] = useState(null);
   const missingRateRow = rows.find(
     ({ market }) => market.id === missingRate?.marketId,
   );
-
-  function priceInMarket(market) {
-    selectMarket(market.id);
-    showTab(navigation, 'Build');
-  }
 
   function describeOutcome(row, name) {
     const { market, result } = row;

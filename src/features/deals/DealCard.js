@@ -5,6 +5,7 @@ import {
   DecimalInput,
   IconButton,
   InputRow,
+  LabeledFigures,
   LabeledInput,
   ListRow,
 } from '../../components';
@@ -12,7 +13,6 @@ import { describeError } from '../../domain/pricing';
 import { useTextContext } from '../../i18n';
 import { spacing } from '../../theme';
 import { formatPrices, listPriceLabels } from '../build/describeBuild';
-import { LabeledFigures } from '../../components/LabeledFigures';
 
 const MAX_CASE_COUNT_LENGTH = 6;
 

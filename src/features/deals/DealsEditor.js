@@ -1,6 +1,8 @@
 import {
   Button,
   Card,
+  Columns,
+  LabeledFigures,
   MessageView,
   Notice,
   RateBadge,
@@ -9,11 +11,9 @@ import {
 import { MAX_DEALS } from '../../domain/pricing';
 import { useTextContext } from '../../i18n';
 import { useAppStore, useStores } from '../../stores/AppContext';
-import { useUpdateBuild } from '../build/useBuildField';
-import { Columns } from '../../components/Columns';
 import { formatPrices, listPriceLabels } from '../build/describeBuild';
-import { LabeledFigures } from '../../components/LabeledFigures';
 import { NoPriceView } from '../build/NoPriceView';
+import { useUpdateBuild } from '../build/useBuildField';
 import { DealCard } from './DealCard';
 
 const BLANK_DEAL = { minCases: null, discountPerCase: null };
@@ -46,7 +46,7 @@ export function DealsEditor() {
     });
     showToast({
       message: t('deals.removed'),
-      action: { label: t('common.undo'), onPress: restoreDeals },
+      onUndo: restoreDeals,
     });
   }
 

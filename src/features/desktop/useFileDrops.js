@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components';
+import { deleteTemporaryFile } from '../../storage/deleteTemporaryFile';
 import { useServices } from '../../stores/AppContext';
 import { usePro } from '../pro';
 import { getDropTarget } from './getDropTarget';
@@ -24,8 +25,7 @@ export function useFileDrops() {
       const message = t('desktop.unsupportedDrop', { name: file.name });
       showToast({ message, isError: true });
     }
-    // The copy is in the cache directory, which the system clears if this fails.
-    files.deleteFile(file.uri).catch(() => {});
+    deleteTemporaryFile(files, file.uri);
   });
 
   const reportFailure = useEffectEvent(() =>

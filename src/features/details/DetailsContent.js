@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { Card, ListRow, MessageView, RateBadge } from '../../components';
+import { Card, MessageView } from '../../components';
 import { useTextContext } from '../../i18n';
-import { ResultNotices } from '../build/ResultNotices';
 import { describeNoPrice } from '../build/describeNoPrice';
-import { describeOutletPrices } from '../build/describeOutletPrices';
+import { OutletPriceRows } from '../build/OutletPriceRows';
+import { ResultNotices } from '../build/ResultNotices';
 import { withDeferredPricing } from '../build/withDeferredPricing';
 import { ProLockedView } from '../pro';
 import { RateDetailsSheet } from '../rates/RateDetailsSheet';
@@ -12,7 +12,7 @@ import { ResultStepsCard } from './ResultStepsCard';
 
 function Details({ input, result }) {
   const text = useTextContext();
-  const { t, format } = text;
+  const { t } = text;
   const [openRateId, setOpenRateId] = useState(null);
 
   if (result.needsPro) {
@@ -46,15 +46,7 @@ function Details({ input, result }) {
         onOpenRate={setOpenRateId}
       />
       <Card icon="storefront-outline" title={t('details.profits')} isList>
-        {describeOutletPrices(result, input.build, text).map(row => (
-          <ListRow
-            key={row.key}
-            title={row.title}
-            caption={row.caption}
-            badge={<RateBadge badge={row.badge} />}
-            value={format.formatMoney(row.price, result.currency)}
-          />
-        ))}
+        <OutletPriceRows build={input.build} result={result} />
       </Card>
       <RateDetailsSheet
         market={input.market}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { reportFailure } from '../../components';
 import { useServices } from '../../stores/AppContext';
 import { ButtonPair } from './ButtonPair';
-import { reportFailure } from '../../components/reportFailure';
 
 /** Prints or shares the PDF at `uri`. The buttons are disabled while it is null. */
 export function PdfActions({ uri, source: { name, mimeType } }) {

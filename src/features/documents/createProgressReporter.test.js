@@ -1,4 +1,4 @@
-import { createProgressReporter } from './createProgressReporter';
+import { createProgressReporter } from '../../domain/scheduling/createProgressReporter';
 
 let controller;
 let onProgress;

@@ -1,10 +1,10 @@
 import { strToU8 } from 'fflate';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../stores/AppContext';
-import { createProgressReporter } from './createProgressReporter';
+import { reportFailure } from '../../components';
+import { createProgressReporter } from '../../domain/scheduling/createProgressReporter';
 import { deleteTemporaryFile } from '../../storage/deleteTemporaryFile';
-import { reportFailure } from '../../components/reportFailure';
+import { useServices } from '../../stores/AppContext';
 import { useShareFile } from './useShareFile';
 
 // Android passes at most about 500 KB between apps, at two bytes a character.

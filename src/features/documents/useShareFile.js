@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../stores/AppContext';
+import { reportFailure } from '../../components';
 import { deleteTemporaryFile } from '../../storage/deleteTemporaryFile';
-import { reportFailure } from '../../components/reportFailure';
+import { useServices } from '../../stores/AppContext';
 
 /**
  * Returns `shareFile({ name, mimeType, bytes })`, which shares the bytes as a

@@ -22,7 +22,7 @@ export function ExchangeRateInput({ conversion, error, onChange, ...props }) {
     onChange(exchangeRate);
     stores.exchangeRates
       .getState()
-      .rememberExchangeRate({ from, to, ...exchangeRate });
+      .saveExchangeRate({ from, to, ...exchangeRate });
   }
 
   function enterRate(rate) {

@@ -17,7 +17,7 @@ export async function fetchExchangeRates(stores, pairs) {
   const {
     exchangeRates: initialRates,
     fetchReferenceRates,
-    rememberExchangeRate,
+    saveExchangeRate,
   } = stores.exchangeRates.getState();
   const { referenceRates } = await fetchReferenceRates();
   if (!referenceRates) {
@@ -37,7 +37,7 @@ export async function fetchExchangeRates(stores, pairs) {
       continue;
     }
     const exchangeRate = { rate, source: 'ecb', date: referenceRates.date };
-    rememberExchangeRate({ from, to, ...exchangeRate });
+    saveExchangeRate({ from, to, ...exchangeRate });
     if (
       isBuildUnchanged &&
       pairKey === getPairKey(build.buyCurrency, build.marketCurrency)

@@ -1,7 +1,7 @@
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { setUpHosts } from '../../../test/helpers/setUpHosts';
 import { NEW_YORK_EXAMPLE } from '../../../test/helpers/examples';
 import { seedStorage } from '../../../test/helpers/seedStorage';
+import { setUpHosts } from '../../../test/helpers/setUpHosts';
 import { createStores } from '../../stores/createStores';
 import { fetchExchangeRates } from './fetchExchangeRates';
 
@@ -54,7 +54,7 @@ test('a rate remembered during the request is kept', async () => {
 
   stores.exchangeRates
     .getState()
-    .rememberExchangeRate({ ...EUR_TO_GBP, rate: '0.9', source: 'manual' });
+    .saveExchangeRate({ ...EUR_TO_GBP, rate: '0.9', source: 'manual' });
   await request;
 
   expect(getRememberedRates(stores)['EUR/GBP'].rate).toBe('0.9');

@@ -41,7 +41,7 @@ export function useExchangeRateRequests() {
     const exchangeRate = { rate, source: 'manual', date: today };
     stores.exchangeRates
       .getState()
-      .rememberExchangeRate({ from, to, ...exchangeRate });
+      .saveExchangeRate({ from, to, ...exchangeRate });
     // Markets in the current market's currency use the build's own rate.
     const { build, editBuild } = stores.build.getState();
     if (build.buyCurrency === from && build.marketCurrency === to) {

@@ -11,10 +11,10 @@ import {
   SearchInput,
   showTab,
 } from '../../components';
+import { getProductName } from '../../domain/pricing';
 import { useAppStore } from '../../stores/AppContext';
 import { spacing } from '../../theme';
 import { ProLockedView, usePro } from '../pro';
-import { getProductName } from '../build/describeBuild';
 import { HistoryRow } from './HistoryRow';
 import { PriceChangeSheet } from './PriceChangeSheet';
 import { useEntryActions } from './useEntryActions';
@@ -79,7 +79,7 @@ function EntryList({ isCompact }) {
       {menuEntry && (
         <ActionSheet
           isOpen
-          title={getProductName(menuEntry.buildSnapshot, t)}
+          title={getProductName(menuEntry.buildSnapshot, { t })}
           actions={actions.listMenuActions(menuEntry)}
           onClose={() => setMenuEntry(null)}
         />

@@ -7,14 +7,11 @@ import {
   RateBadge,
   Touchable,
 } from '../../components';
-import { getMarketName } from '../../domain/pricing';
+import { getMarketName, getProductName } from '../../domain/pricing';
+import { joinDetails } from '../../domain/text';
 import { useTextContext } from '../../i18n';
 import { createStylesHook, radii, spacing, useLayout } from '../../theme';
-import {
-  getProductName,
-  joinDetails,
-  listPriceLabels,
-} from '../build/describeBuild';
+import { listPriceLabels } from '../build/describeBuild';
 import { formatSavedPrices } from './describeEntry';
 import { SwipeToDelete } from './SwipeToDelete';
 import { useHistoryEntry } from './useHistoryEntries';
@@ -48,7 +45,7 @@ function EntryRow({ entry, isCompact, actions, onShowActions }) {
   const styles = useStyles();
   const { isWide } = useLayout();
   const { buildSnapshot: build, marketSnapshot, results } = entry;
-  const name = getProductName(build, t);
+  const name = getProductName(build, { t });
   const details = joinDetails([
     getMarketName(marketSnapshot, text),
     !isCompact && format.formatPack(build),

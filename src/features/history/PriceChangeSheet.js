@@ -1,14 +1,15 @@
-import { Button, Notice, RateBadge, Sheet } from '../../components';
-import { getLocalDate } from '../../domain/dates';
-import { getMarketName } from '../../domain/pricing';
-import { useTextContext } from '../../i18n';
-import { describeNoPrice } from '../build/describeNoPrice';
 import {
-  formatPrices,
-  getProductName,
-  listPriceLabels,
-} from '../build/describeBuild';
-import { FigureTable } from '../../components/FigureTable';
+  Button,
+  FigureTable,
+  Notice,
+  RateBadge,
+  Sheet,
+} from '../../components';
+import { getLocalDate } from '../../domain/dates';
+import { getMarketName, getProductName } from '../../domain/pricing';
+import { useTextContext } from '../../i18n';
+import { formatPrices, listPriceLabels } from '../build/describeBuild';
+import { describeNoPrice } from '../build/describeNoPrice';
 import { formatSavedPrices } from './describeEntry';
 
 /** Shows a restored build's saved prices beside today's, with the causes. */
@@ -52,7 +53,7 @@ export function PriceChangeSheet({ priceChange, onRestoreMarket, onClose }) {
     <Sheet
       isOpen
       title={t(`history.change.${isMarketDeleted ? 'marketTitle' : 'title'}`)}
-      subtitle={getProductName(entry.buildSnapshot, t)}
+      subtitle={getProductName(entry.buildSnapshot, { t })}
       onClose={onClose}
       footer={
         <>

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { showTab, showToast } from '../../components';
+import { getProductName } from '../../domain/pricing';
 import { useTextContext } from '../../i18n';
 import { useStores } from '../../stores/AppContext';
 import { useCopyPrice } from '../build/useCopyPrice';
-import { getProductName } from '../build/describeBuild';
 import { compareWithToday } from './compareWithToday';
 import { formatSavedPrice, getOutletPrice } from './describeEntry';
 
@@ -52,12 +52,9 @@ export function useEntryActions() {
     history.getState().deleteEntry(entry.id);
     showToast({
       message: t('history.deleted', {
-        name: getProductName(entry.buildSnapshot, t),
+        name: getProductName(entry.buildSnapshot, { t }),
       }),
-      action: {
-        label: t('common.undo'),
-        onPress: () => history.getState().saveEntry(entry),
-      },
+      onUndo: () => history.getState().saveEntry(entry),
     });
   }
 

@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
-import { getMarketName } from '../../domain/pricing';
+import { getMarketName, getProductName } from '../../domain/pricing';
 import { matchesSearch } from '../../domain/text';
 import { useTextContext } from '../../i18n';
 import { useAppStore } from '../../stores/AppContext';
@@ -8,8 +8,7 @@ import { useAppStore } from '../../stores/AppContext';
 const SEARCH_CHUNK_SIZE = 250;
 
 function getSearchText({ buildSnapshot, marketSnapshot }, text) {
-  const productName =
-    buildSnapshot.productName || text.t('common.untitledProduct');
+  const productName = getProductName(buildSnapshot, text);
   return `${productName} ${getMarketName(marketSnapshot, text)}`;
 }
 

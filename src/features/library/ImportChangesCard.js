@@ -1,5 +1,5 @@
 import { AppText, Badge, Card, ListRow } from '../../components';
-import { getMarketName } from '../../domain/pricing';
+import { getMarketName, getProductName } from '../../domain/pricing';
 import { useTextContext } from '../../i18n';
 
 const MAX_ROW_COUNT = 8;
@@ -17,9 +17,7 @@ function getRecordName(sectionName, record, text) {
     case 'markets':
       return getMarketName(record, text);
     case 'history':
-      return (
-        record.buildSnapshot.productName || text.t('common.untitledProduct')
-      );
+      return getProductName(record.buildSnapshot, text);
     case 'settings':
       return text.t(`settings.names.${record.id}`);
     default:

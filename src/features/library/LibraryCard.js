@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { Card, ListRow } from '../../components';
+import { Card, ListRow, reportFailure } from '../../components';
 import { useStores } from '../../stores/AppContext';
 import { useTheme } from '../../theme';
 import { useShareFile } from '../documents/useShareFile';
@@ -18,7 +18,11 @@ function ExportRow() {
 
   async function exportLibrary() {
     setIsExporting(true);
-    await shareFile(await library.getState().createLibraryFile());
+    try {
+      await shareFile(await library.getState().createLibraryFile());
+    } catch (error) {
+      reportFailure(t('documents.errors.create'), error);
+    }
     setIsExporting(false);
   }
 

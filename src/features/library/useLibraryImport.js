@@ -19,6 +19,10 @@ export function useLibraryImport(file) {
     library
       .getState()
       .previewImport(file)
+      .catch(error => {
+        console.warn(error);
+        return { ok: false, reason: 'unreadable' };
+      })
       .then(preview => isCurrent && setState({ ...INITIAL_STATE, preview }));
     return () => {
       isCurrent = false;

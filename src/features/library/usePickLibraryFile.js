@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../components';
+import { reportFailure } from '../../components';
 import { useServices } from '../../stores/AppContext';
 import { usePro } from '../pro';
 
@@ -20,8 +20,8 @@ export function usePickLibraryFile() {
       if (file) {
         navigation.navigate('LibraryImport', { file });
       }
-    } catch {
-      showToast({ isError: true, message: t('library.import.pickFailed') });
+    } catch (error) {
+      reportFailure(t('library.import.pickFailed'), error);
     }
   };
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Button, DecimalInput } from '../../components';
 import { describeRateUnit, describeSchedule } from '../../domain/pricing';
+import { joinDetails } from '../../domain/text';
 import { useTextContext } from '../../i18n';
 import { usePro } from '../pro';
 import { ControlStateNotice } from './ControlStateNotice';
@@ -22,12 +23,10 @@ function ControlInput({ controlInput, currency, error, onChange }) {
   const hasDefault = defaultAmount !== null;
   return (
     <DecimalInput
-      label={[
+      label={joinDetails([
         describeSchedule(schedule, text),
         category && t(`product.category.${category}`),
-      ]
-        .filter(Boolean)
-        .join(' · ')}
+      ])}
       value={amount}
       currency={isPercent ? undefined : currency}
       suffix={isPercent ? '%' : describeRateUnit(unit, text)}

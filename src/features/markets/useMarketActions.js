@@ -60,7 +60,7 @@ export function useMarketActions() {
 
     showToast({
       message: t('markets.deleted', { name: getMarketName(market, text) }),
-      action: { label: t('common.undo'), onPress: undoDeletion },
+      onUndo: undoDeletion,
     });
   }
 
@@ -78,6 +78,7 @@ export function useMarketActions() {
   }
 
   return {
+    priceInMarket,
     createMarket,
     editMarket,
     compareMarkets,

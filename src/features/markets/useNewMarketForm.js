@@ -68,7 +68,7 @@ export function useNewMarketForm() {
     createInitialValues(locale.getCountry()),
   );
   const [values, setValues] = useState(initialValues);
-  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
 
   const market = values.country && createFormMarket(values, { rateSet, date });
   const errors = validateForm(market, { rateSet, date });
@@ -76,13 +76,13 @@ export function useNewMarketForm() {
 
   function getError(field) {
     const error = errors.find(other => other.field === field);
-    const isShown = error && (wasSubmitted || error.code !== 'required');
+    const isShown = error && (hasSubmitted || error.code !== 'required');
     return isShown ? describeError(error, text) : undefined;
   }
 
   /** Saves the market and returns it, or returns null if it was not saved. */
   function submitForm() {
-    setWasSubmitted(true);
+    setHasSubmitted(true);
     if (errors.length > 0) {
       showToast({ message: text.t('markets.fixErrors'), isError: true });
       return null;

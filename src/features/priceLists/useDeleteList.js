@@ -11,7 +11,7 @@ export function useDeleteList() {
     deleteList(list.id);
     showToast({
       message: t('priceLists.deleted', { name: list.name }),
-      action: { label: t('common.undo'), onPress: () => saveList(list) },
+      onUndo: () => saveList(list),
     });
   };
 }

@@ -20,13 +20,13 @@ export function RateOverrideForm({ row, currency, hint, onSave }) {
   const override = row.rates.find(rate => rate.isOverride);
   const [amount, setAmount] = useState(override?.amount ?? null);
   const [unit, setUnit] = useState(override?.unit ?? row.unit);
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
   const error = validateRateAmount(amount, { unit, kind: row.schedule.kind });
   const hasUnitChoice = row.units.length > 1;
   const isPercent = unit === 'percent';
 
   function submitAmount() {
-    setIsSubmitted(true);
+    setHasSubmitted(true);
     if (!error) {
       onSave({ amount, unit });
     }
@@ -46,7 +46,7 @@ export function RateOverrideForm({ row, currency, hint, onSave }) {
           suffix={
             isPercent ? '%' : !hasUnitChoice && describeRateUnit(unit, text)
           }
-          error={isSubmitted && error && describeError(error, text)}
+          error={hasSubmitted && error && describeError(error, text)}
         />
         {hasUnitChoice && (
           <ChoiceInput

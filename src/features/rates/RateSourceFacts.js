@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Button, showToast } from '../../components';
+import { Button, reportFailure } from '../../components';
 import {
   describeRateAmount,
   describeRateScope,
@@ -37,8 +37,8 @@ export function RateSourceFacts({ rate, showsAmount }) {
   async function openSource() {
     try {
       await links.openUrl(url);
-    } catch {
-      showToast({ message: t('rates.linkFailed'), isError: true });
+    } catch (error) {
+      reportFailure(t('rates.linkFailed'), error);
     }
   }
 

@@ -3,6 +3,7 @@ import {
   describeRateOption,
   describeSchedule,
 } from '../../domain/pricing';
+import { joinDetails } from '../../domain/text';
 
 export function describeRowTitle({ schedule, option }, text) {
   return option
@@ -27,13 +28,11 @@ export function describeRowCost({ costPerCase }, currency, { format }) {
 /** Returns the case that costs are quoted for: 'Wine · 12 × 750 ml · 12.5%'. */
 export function describeCase({ category, units, sizeMl, abv }, { t, format }) {
   const hasPack = Number.isInteger(units) && Number.isInteger(sizeMl);
-  return [
+  return joinDetails([
     t(`product.category.${category}`),
     hasPack && format.formatPack({ units, sizeMl }),
     typeof abv === 'string' && format.formatPercent(abv),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 export function describeJurisdiction({ country, state }, { t }) {

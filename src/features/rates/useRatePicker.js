@@ -62,10 +62,7 @@ export function useRatePicker(savedMarket) {
     chooseJurisdiction(null);
     showToast({
       message: isPreview ? defaultsMessage : message,
-      action: {
-        label: text.t('common.undo'),
-        onPress: () => saveMarket(savedMarket),
-      },
+      onUndo: () => saveMarket(savedMarket),
     });
   }
 

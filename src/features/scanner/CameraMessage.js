@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { Button, MessageView } from '../../components';
 import { useServices } from '../../stores/AppContext';
 
-/** Explains why there is no camera view, and offers the remedy if one exists. */
+/** Explains why there is no camera view, and offers the recoveryAction if one exists. */
 export function CameraMessage({ camera }) {
   const { t } = useTranslation();
   const { links } = useServices();
   const { status } = camera;
-  const remedy = {
+  const recoveryAction = {
     denied: () => links.openSystemSettings(),
     failed: camera.refreshStatus,
     undetermined: camera.requestPermission,
@@ -19,8 +19,11 @@ export function CameraMessage({ camera }) {
       title={t(`scanner.${status}.title`)}
       message={t(`scanner.${status}.message`)}
     >
-      {remedy && (
-        <Button label={t(`scanner.${status}.action`)} onPress={remedy} />
+      {recoveryAction && (
+        <Button
+          label={t(`scanner.${status}.action`)}
+          onPress={recoveryAction}
+        />
       )}
     </MessageView>
   );

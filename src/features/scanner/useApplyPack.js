@@ -18,11 +18,7 @@ export function useApplyPack() {
       navigation.goBack();
       showToast({
         message: t('scanner.packSet', { pack: format.formatPack(pack) }),
-        action: {
-          label: t('common.undo'),
-          onPress: () =>
-            updateBuild({ units: build.units, sizeMl: build.sizeMl }),
-        },
+        onUndo: () => updateBuild({ units: build.units, sizeMl: build.sizeMl }),
       });
     },
     [format, navigation, stores, t],

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { findScannedPack } from '../../domain/priceList';
+import { deleteTemporaryFile } from '../../storage/deleteTemporaryFile';
 import { useServices } from '../../stores/AppContext';
 
 const SCAN_INTERVAL_MS = 300;
@@ -10,7 +11,7 @@ async function scanOnce(cameraView, { files, textReader }) {
   try {
     return findScannedPack(await textReader.readLines({ uri }));
   } finally {
-    await files.deleteFile(uri);
+    await deleteTemporaryFile(files, uri);
   }
 }
 
@@ -31,12 +32,13 @@ export function useContinuousScan({ cameraRef, isEnabled, onPack, onError }) {
     let failureCount = 0;
     let timer;
 
-    async function scan() {
+    async function scanNextFrame() {
       let pack = null;
       try {
         pack = await scanOnce(cameraRef.current, services);
         failureCount = 0;
-      } catch {
+      } catch (error) {
+        console.warn(error);
         // A capture can fail once while the camera refocuses.
         failureCount += 1;
       }
@@ -52,11 +54,11 @@ export function useContinuousScan({ cameraRef, isEnabled, onPack, onError }) {
           missCount: missCount + 1,
           sizeMl: pack?.sizeMl ?? sizeMl,
         }));
-        timer = setTimeout(scan, SCAN_INTERVAL_MS);
+        timer = setTimeout(scanNextFrame, SCAN_INTERVAL_MS);
       }
     }
 
-    scan();
+    scanNextFrame();
     return () => {
       isStopped = true;
       clearTimeout(timer);

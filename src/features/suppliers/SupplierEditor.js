@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, DiscardGuard, Screen } from '../../components';
@@ -72,7 +73,7 @@ export function SupplierEditor({ supplierId, isForBuild }) {
         />
       )}
       <DiscardGuard
-        hasChanges={JSON.stringify(draft) !== JSON.stringify(initialDraft)}
+        hasChanges={!isEqual(draft, initialDraft)}
         isFinished={isFinished}
       />
     </Screen>

@@ -8,8 +8,8 @@ import {
   LabeledInput,
   OriginInput,
 } from '../../components';
-import { describeError } from '../../domain/pricing';
 import { useTextContext } from '../../i18n';
+import { describeFieldError } from '../build/useBuildField';
 
 const MAX_NAME_LENGTH = 120;
 
@@ -17,14 +17,11 @@ export function SupplierFields({ draft, errors, onChange }) {
   const text = useTextContext();
   const { t } = text;
 
-  function describeFieldError(fieldName) {
-    const error = errors.find(({ field }) => field === fieldName);
-    return error && describeError(error, text);
-  }
+  const getError = field => describeFieldError({ errors }, field, text);
 
   const getInputProps = field => ({
     value: draft[field],
-    error: describeFieldError(field),
+    error: getError(field),
     onChange: value => onChange({ ...draft, [field]: value }),
   });
 
@@ -37,7 +34,7 @@ export function SupplierFields({ draft, errors, onChange }) {
           autoCapitalize="words"
           autoCorrect={false}
           {...getInputProps('name')}
-          error={describeFieldError('name') && t('suppliers.nameRequired')}
+          error={getError('name') && t('suppliers.nameRequired')}
         />
         <OriginInput
           hint={t('suppliers.originHint')}
@@ -69,7 +66,7 @@ export function SupplierFields({ draft, errors, onChange }) {
         <DiscountsInput
           discounts={draft.discounts}
           errors={draft.discounts.map((_, index) =>
-            describeFieldError(`discounts.${index}`),
+            getError(`discounts.${index}`),
           )}
           onChange={discounts => onChange({ ...draft, discounts })}
         />

@@ -27,14 +27,19 @@ export function SupplierInput() {
         {t('suppliers.supplier')}
       </AppText>
       <Touchable
-        aria-label={`${t('suppliers.supplier')}: ${valueText}`}
+        aria-label={[
+          `${t('suppliers.supplier')}: ${valueText}`,
+          !isPro && t('pro.badge'),
+        ]
+          .filter(Boolean)
+          .join(', ')}
         onPress={() => setIsOpen(requirePro('suppliers'))}
         style={styles.button}
       >
         <AppText variant="action" numberOfLines={1} style={styles.value}>
           {valueText}
         </AppText>
-        {!isPro && <ProBadge />}
+        <ProBadge />
         <Icon name="chevron-down" size={18} color="secondaryText" />
       </Touchable>
       <SupplierSheet

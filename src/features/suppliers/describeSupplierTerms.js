@@ -1,4 +1,4 @@
-import { joinDetails } from '../build/describeBuild';
+import { joinDetails } from '../../domain/text';
 
 /** Returns "Ex-cellars · EUR · €3.00 to port · 5% + 2% off · France". */
 export function describeSupplierTerms(supplier, { t, format }) {

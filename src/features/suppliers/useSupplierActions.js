@@ -8,27 +8,25 @@ export function useSupplierActions() {
   const { t } = useTranslation();
   const stores = useStores();
 
-  function showUndoToast(message, onPress) {
-    showToast({ message, action: { label: t('common.undo'), onPress } });
-  }
-
   return {
     applySupplier(supplier) {
       const { build, editBuild, openBuild } = stores.build.getState();
       editBuild((current, context) =>
         applySupplierTerms(current, supplier, context),
       );
-      showUndoToast(t('suppliers.applied', { name: supplier.name }), () =>
-        openBuild(build),
-      );
+      showToast({
+        message: t('suppliers.applied', { name: supplier.name }),
+        onUndo: () => openBuild(build),
+      });
     },
 
     deleteSupplier(supplier) {
       const { deleteSupplier, saveSupplier } = stores.suppliers.getState();
       deleteSupplier(supplier.id);
-      showUndoToast(t('suppliers.deleted', { name: supplier.name }), () =>
-        saveSupplier(supplier),
-      );
+      showToast({
+        message: t('suppliers.deleted', { name: supplier.name }),
+        onUndo: () => saveSupplier(supplier),
+      });
     },
   };
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { matchesSearch } from '../../domain/text';
 import { useAppStore } from '../../stores/AppContext';
 
-const MIN_SEARCHABLE_COUNT = 8;
+const MIN_SEARCHABLE_COUNT = 12;
 
 /** Returns the suppliers that match `query`, and whether to offer a search. */
 export function useSupplierSearch() {

@@ -5,7 +5,10 @@ import { useAppStore, useServices } from '../../stores/AppContext';
 function useStatusNotice() {
   const { t, format } = useTextContext();
   const { provider } = useServices().syncStore;
-  const { status, problem, lastSyncedAt } = useAppStore('sync', state => state);
+  const { status, errorCode, lastSyncedAt } = useAppStore(
+    'sync',
+    state => state,
+  );
   const lastSync = lastSyncedAt
     ? t('sync.lastSynced', { time: format.formatDateTime(lastSyncedAt) })
     : t('sync.neverSynced');
@@ -18,7 +21,7 @@ function useStatusNotice() {
   }
   const explanation =
     status === 'failed'
-      ? t(`sync.problems.${problem}`)
+      ? t(`sync.problems.${errorCode}`)
       : t(`sync.providers.${provider}.${status}`);
   return { tone: 'warning', message: `${explanation}\n${lastSync}` };
 }

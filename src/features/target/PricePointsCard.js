@@ -1,9 +1,8 @@
 import { useMemo } from 'react';
-import { AppText, Card } from '../../components';
+import { AppText, Card, FigureTable } from '../../components';
 import { Decimal } from '../../domain/numbers';
 import { listPricePoints } from '../../domain/pricing';
 import { useTextContext } from '../../i18n';
-import { FigureTable } from '../../components/FigureTable';
 import {
   describeUnit,
   formatChange,
@@ -35,8 +34,7 @@ export function PricePointsCard({
   const hasCost = typeof build.price === 'string';
 
   function describePoint(point) {
-    // Rounding down keeps a quoted cost within its price point.
-    const value = new Decimal(point.value).toFixed(2, Decimal.ROUND_DOWN);
+    const value = point.quotedValue;
     const cost = formatSolvedValue(value, context);
     return {
       caption: point.isExact

@@ -1,11 +1,16 @@
 import { useDeferredValue, useState } from 'react';
-import { Button, Notice, Screen, SegmentedControl } from '../../components';
+import {
+  Button,
+  Columns,
+  Notice,
+  Screen,
+  SegmentedControl,
+} from '../../components';
 import { describeError, solveTarget } from '../../domain/pricing';
 import { useTextContext } from '../../i18n';
 import { useLayout } from '../../theme';
-import { useIsKeyboardVisible } from '../build/useIsKeyboardVisible';
-import { Columns } from '../../components/Columns';
 import { describeBuildInMarket } from '../build/describeBuild';
+import { useIsKeyboardVisible } from '../build/useIsKeyboardVisible';
 import { AnswerCard } from './AnswerCard';
 import { PricePointsCard } from './PricePointsCard';
 import { TargetCard } from './TargetCard';

@@ -1,5 +1,5 @@
 import { Decimal } from '../../domain/numbers';
-import { getMarketName } from '../../domain/pricing';
+import { getMarketName, getSolutionChange } from '../../domain/pricing';
 
 // The solver gives more than two decimals only where cents miss the target.
 const SOLUTION_DECIMALS = 4;
@@ -20,12 +20,9 @@ export function formatSolvedValue(value, context, { isSigned } = {}) {
 }
 
 /** Formats the solved value less today's, or returns null without the latter. */
-export function formatChange({ value, currentValue }, context) {
-  if (typeof currentValue !== 'string') {
-    return null;
-  }
-  const change = new Decimal(value).minus(currentValue).toFixed();
-  return formatSolvedValue(change, context, { isSigned: true });
+export function formatChange(solution, context) {
+  const change = getSolutionChange(solution);
+  return change && formatSolvedValue(change, context, { isSigned: true });
 }
 
 /** Says what the solved value measures, such as "Ex-cellars per bottle". */

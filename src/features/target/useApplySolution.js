@@ -25,7 +25,7 @@ export function useApplySolution() {
       message: t(`target.applied.${solveFor}`, {
         value: formatSolvedValue(value, { solveFor, input, format }),
       }),
-      action: { label: t('common.undo'), onPress: () => saveRecords(input) },
+      onUndo: () => saveRecords(input),
     });
   };
 }

@@ -1,4 +1,8 @@
-import { describeBadge, getMarketName } from '../../domain/pricing';
+import {
+  describeBadge,
+  getMarketName,
+  getProductName,
+} from '../../domain/pricing';
 
 /**
  * Returns the display strings of the widgets. A lock screen is public, so the
@@ -19,7 +23,7 @@ export function createWidgetPayload({ input, result }, text) {
   }
   return {
     ...emptyPayload,
-    title: input.build.productName.trim() || t('common.untitledProduct'),
+    title: getProductName(input.build, text),
     subtitle: getMarketName(input.market, text),
     price: format.formatMoney(result.shelfPrice, result.currency),
     badge: result.badge && describeBadge(result.badge, text),

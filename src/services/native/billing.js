@@ -7,14 +7,14 @@ const PRO_PRODUCT_ID = 'com.shelfward.app.pro';
 const OUTCOME_BY_STATE = { owned: 'purchased', pending: 'pending' };
 
 // Google Play refunds a purchase that is not acknowledged within three days.
-// A failure is not reported, because every later query retries it.
+// A failure is only logged, because every later query retries it.
 function acknowledgePurchases(purchases) {
   purchases
     .filter(
       ({ state, isAcknowledged }) => state === 'purchased' && !isAcknowledged,
     )
     .forEach(({ token }) =>
-      NativeBilling.acknowledgePurchase(token).catch(() => {}),
+      NativeBilling.acknowledgePurchase(token).catch(console.warn),
     );
 }
 

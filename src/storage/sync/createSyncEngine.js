@@ -1,6 +1,5 @@
 import { nanoid } from 'nanoid/non-secure';
 import * as v from 'valibot';
-
 import {
   formatSnapshotName,
   parseSnapshotName,
@@ -10,11 +9,11 @@ import {
   parseSnapshot,
   serializeSnapshot,
 } from '../../domain/library/snapshots';
-import { createPartitions } from './createPartitions';
 import { mapInBatches } from '../mapInBatches';
+import { createPartitions } from './createPartitions';
 
 // In the order in which they are reported.
-const PROBLEMS = ['newerSchema', 'corrupt', 'downloading'];
+const ERROR_CODES = ['newerSchema', 'corrupt', 'downloading'];
 
 /**
  * Returns the exchange of snapshots with `syncStore`.
@@ -51,7 +50,7 @@ export function createSyncEngine({ records, libraryStorage, syncStore }) {
     return isOwnSnapshot(name) && digest !== digests.get(partition);
   }
 
-  /** Merges all of a snapshot or none of it. Returns 'merged' or a problem. */
+  /** Merges all of a snapshot or none of it. Returns 'merged' or a errorCode. */
   async function mergeSnapshot(text) {
     const snapshot = parseSnapshot(text);
     if (!snapshot.ok) {
@@ -67,7 +66,7 @@ export function createSyncEngine({ records, libraryStorage, syncStore }) {
     return 'merged';
   }
 
-  /** Returns a Map from each remote name to 'known', 'merged' or a problem. */
+  /** Returns a Map from each remote name to 'known', 'merged' or a errorCode. */
   async function pullChanges(assertEnabled) {
     const digests = await partitions.getDigests();
     // Reading an outdated snapshot again restores any record damaged locally.
@@ -151,7 +150,7 @@ export function createSyncEngine({ records, libraryStorage, syncStore }) {
 
   return {
     /**
-     * Pulls, merges and pushes. Resolves to `{ problem }`, which is null or
+     * Pulls, merges and pushes. Resolves to `{ errorCode }`, which is null or
      * says why a snapshot was left out. Rejects when `syncStore` does, or
      * before the next request once `isEnabled()` is false.
      */
@@ -169,10 +168,12 @@ export function createSyncEngine({ records, libraryStorage, syncStore }) {
         saveMergedNames(outcomes);
       }
       const results = [...outcomes.values()];
-      return { problem: PROBLEMS.find(name => results.includes(name)) ?? null };
+      return {
+        errorCode: ERROR_CODES.find(name => results.includes(name)) ?? null,
+      };
     },
 
     /** Makes the next run read every remote snapshot again. */
-    forgetMergedSnapshots: () => mergedNamesDocument.writeValue([]),
+    resetMergedSnapshots: () => mergedNamesDocument.writeValue([]),
   };
 }

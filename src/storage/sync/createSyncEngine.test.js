@@ -166,14 +166,14 @@ describe('faults', () => {
     ['an invalid record', createText(1, invalidEntries), 'corrupt'],
     ['a newer schema', createText(999, invalidEntries), 'newerSchema'],
     ['a file not yet downloaded', null, 'downloading'],
-  ])('%s changes nothing and is reported', async (_, text, problem) => {
+  ])('%s changes nothing and is reported', async (_, text, errorCode) => {
     const { cloudFiles, phone } = createDevicePair();
     saveSupplier(phone, 'a');
     cloudFiles.set(FOREIGN_NAME, text);
 
     expect(await phone.synchronize()).toMatchObject({
       status: 'failed',
-      problem,
+      errorCode,
     });
     expect(listSupplierNames(phone)).toEqual(['a']);
     expect(cloudFiles.get(FOREIGN_NAME)).toBe(text);

@@ -120,7 +120,7 @@ export function createHistoryRecorder({ services, stores, saveEntry }) {
     },
 
     /** Stops updating or comparing with entries that something else changed. */
-    forgetEntries(entryIds) {
+    invalidateEntries(entryIds) {
       if (entryIds.includes(lastEntry?.id)) {
         lastEntry = null;
         isRunOpen = false;

@@ -70,14 +70,14 @@ export function createHistoryStore({ services, records, stores }) {
 
     deleteEntry(entryId) {
       entries.deleteRecord(entryId);
-      recorder.forgetEntries([entryId]);
+      recorder.invalidateEntries([entryId]);
       entryIds = entryIds?.filter(id => id !== entryId) ?? null;
       publishChanges([entryId]);
     },
   }));
 
   entries.subscribeToChanges(changedIds => {
-    recorder.forgetEntries(changedIds);
+    recorder.invalidateEntries(changedIds);
     entryIds = null;
     publishChanges(changedIds);
   });

@@ -1,5 +1,4 @@
 import { createStore } from 'zustand/vanilla';
-
 import { getLocalDate } from '../../domain/dates';
 import {
   decodeLibraryFile,
@@ -8,6 +7,7 @@ import {
 } from '../../domain/library/libraryFile';
 import { planImport } from '../../domain/library/planImport';
 import { mapInBatches } from '../../storage';
+import { deleteTemporaryFile } from '../../storage/deleteTemporaryFile';
 
 export function createLibraryFileStore({ services, libraryStorage }) {
   async function decodeFile({ uri, size }) {
@@ -43,8 +43,7 @@ export function createLibraryFileStore({ services, libraryStorage }) {
      */
     async previewImport(file) {
       const result = await decodeFile(file);
-      // The system clears a temporary file that could not be deleted.
-      services.files.deleteFile(file.uri).catch(() => {});
+      deleteTemporaryFile(services.files, file.uri);
       if (!result.ok) {
         return result;
       }

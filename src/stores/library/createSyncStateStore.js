@@ -1,11 +1,10 @@
 import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
-
 import { startSyncSchedule } from './startSyncSchedule';
 
 /**
  * `status` is 'off', 'syncing', 'synced', 'signedOut', 'storageFull' or
- * 'failed'. A failure's `problem` is that of the engine, or 'unreachable'.
+ * 'failed'. A failure's `errorCode` is that of the engine, or 'unreachable'.
  */
 export function createSyncStateStore({
   services,
@@ -28,29 +27,35 @@ export function createSyncStateStore({
   function getInitialState() {
     return {
       status: isEnabled() ? 'syncing' : 'off',
-      problem: null,
+      errorCode: null,
       failureCount: 0,
     };
   }
 
-  function describeFailure(status, problem = null) {
-    return { status, problem, failureCount: store.getState().failureCount + 1 };
+  function createFailure(status, errorCode = null) {
+    return {
+      status,
+      errorCode,
+      failureCount: store.getState().failureCount + 1,
+    };
   }
 
   async function getRunOutcome() {
     try {
-      const { problem } = await syncEngine.synchronize({ isEnabled });
-      if (problem) {
-        return describeFailure('failed', problem);
+      const { errorCode } = await syncEngine.synchronize({ isEnabled });
+      if (errorCode) {
+        return createFailure('failed', errorCode);
       }
     } catch (error) {
-      return error.name === 'SyncStoreError'
-        ? describeFailure(error.reason)
-        : describeFailure('failed', 'unreachable');
+      if (error.name === 'SyncStoreError') {
+        return createFailure(error.reason);
+      }
+      console.warn(error);
+      return createFailure('failed', 'unreachable');
     }
     const lastSyncedAt = services.clock.getNow().toISOString();
     lastSyncDocument.writeValue(lastSyncedAt);
-    return { status: 'synced', problem: null, failureCount: 0, lastSyncedAt };
+    return { status: 'synced', errorCode: null, failureCount: 0, lastSyncedAt };
   }
 
   async function runSync() {
@@ -92,7 +97,7 @@ export function createSyncStateStore({
       stores.settings.getState().updateSettings({ syncOn });
       if (isEnabled()) {
         // The account may differ from the one that was last synced.
-        syncEngine.forgetMergedSnapshots();
+        syncEngine.resetMergedSnapshots();
         await signIn();
       }
     },

@@ -53,7 +53,7 @@ test('sync resumes when Pro returns', async () => {
   expect(device.stores.sync.getState().status).toBe('synced');
 });
 
-test('the time of the last sync survives a restart', async () => {
+test('the time of the last sync persists across a restart', async () => {
   const device = createDevice();
   await device.synchronize();
   expect(device.restart().stores.sync.getState().lastSyncedAt).toBe(

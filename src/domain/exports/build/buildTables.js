@@ -1,3 +1,5 @@
+import { joinDetails } from '../../text';
+
 // Each function returns the argument of createTable for one part of the build PDF.
 import {
   describeBadge,
@@ -7,7 +9,7 @@ import {
   describeSchedule,
   describeStep,
 } from '../../pricing';
-import { joinDetails } from '../labels';
+import {} from '../labels';
 
 const AMOUNT_COLUMN_WIDTH = 120;
 

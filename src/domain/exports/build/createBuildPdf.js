@@ -1,4 +1,5 @@
 import { describeNotice } from '../../pricing';
+import { joinDetails } from '../../text';
 import {
   createFieldsBlock,
   createFiguresBlock,
@@ -8,7 +9,7 @@ import {
 } from '../html/blocks';
 import { getContentWidth, renderPages } from '../html/renderPages';
 import { createTable } from '../html/tables';
-import { describeSalesTax, joinDetails } from '../labels';
+import { describeSalesTax } from '../labels';
 import {
   describeDealsTable,
   describeOutletPricesTable,

@@ -3,9 +3,11 @@ import {
   describeMode,
   getConversion,
   getMarketName,
+  getProductName,
 } from '../../pricing';
-import { describeFile } from '../files';
-import { describePackAndAbv, getProductName, joinDetails } from '../labels';
+import { joinDetails } from '../../text';
+import { createFileMetadata } from '../files';
+import { describePackAndAbv } from '../labels';
 
 export function describeBuildTitle({ build, market, date }, text) {
   return {
@@ -20,7 +22,7 @@ export function describeBuildTitle({ build, market, date }, text) {
 
 export function describeBuildFile({ build, market, date }, extension, text) {
   const name = `${getProductName(build, text)} - ${getMarketName(market, text)}`;
-  return describeFile([name, date], extension);
+  return createFileMetadata([name, date], extension);
 }
 
 function describeExchangeRate(build, market, text) {

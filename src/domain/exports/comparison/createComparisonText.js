@@ -1,5 +1,6 @@
 import { describeTier, getMarketName } from '../../pricing';
-import { describeBadges, joinDetails } from '../labels';
+import { joinDetails } from '../../text';
+import { describeBadges } from '../labels';
 import {
   describeComparisonFile,
   describeComparisonTitle,

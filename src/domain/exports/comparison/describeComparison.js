@@ -1,17 +1,18 @@
+import { joinDetails } from '../../text';
+
 // A comparison is `{ rows: [{ market, build, result }], rateSet, date }`.
 import {
   describeErrorWithField,
   describeNotice,
   describeTier,
   getMarketName,
+  getProductName,
 } from '../../pricing';
-import { describeFile } from '../files';
+import { createFileMetadata } from '../files';
 import {
   describeBadges,
   describePackAndAbv,
   describeSalesTax,
-  getProductName,
-  joinDetails,
 } from '../labels';
 import { createMoneyCell } from '../table';
 
@@ -37,7 +38,7 @@ export function describeComparisonTitle({ rows, date }, text) {
 
 export function describeComparisonFile({ rows, date }, extension, text) {
   const productName = getProductName(rows[0].build, text);
-  return describeFile(
+  return createFileMetadata(
     [productName, text.t('documents.comparison.title'), date],
     extension,
   );

@@ -1,3 +1,4 @@
+import { joinDetails } from '../../text';
 import { mapInChunks } from '../chunks';
 import {
   createFieldsBlock,
@@ -11,7 +12,6 @@ import {
   fitColumnWidth,
   getFirstColumnWidth,
 } from '../html/tables';
-import { joinDetails } from '../labels';
 import {
   describeAbv,
   describeCustomerFile,

@@ -1,8 +1,8 @@
 // The allow-list. The four customer formats receive only what this file returns,
 // and it copies fields by name, so a new field of a build or result cannot leak.
 import { isDecimalText } from '../../numbers';
-import { getMarketName, priceBuild } from '../../pricing';
-import { describeSalesTax, getProductName } from '../labels';
+import { getMarketName, getProductName, priceBuild } from '../../pricing';
+import { describeSalesTax } from '../labels';
 import { getTierPrice } from '../tierPrices';
 
 /** A tier's GP is a margin, so an unnamed tier is numbered instead. */

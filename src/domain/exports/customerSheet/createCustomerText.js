@@ -1,4 +1,4 @@
-import { joinDetails } from '../labels';
+import { joinDetails } from '../../text';
 import {
   describeAbv,
   describeCustomerFile,

@@ -1,8 +1,8 @@
-import { describeFile } from '../files';
+import { createFileMetadata } from '../files';
 import { createMoneyCell, createNumberCell } from '../table';
 
 export function describeCustomerFile({ customer, date }, extension, { t }) {
-  return describeFile(
+  return createFileMetadata(
     [t('documents.customer.title'), customer, date],
     extension,
   );

@@ -1,4 +1,8 @@
-import { createRowBuild, createSpreadsheetModel } from '../../pricing';
+import {
+  createRowBuild,
+  createSpreadsheetModel,
+  PROFILE_FIELDS,
+} from '../../pricing';
 import { mapInChunks, scaleProgress } from '../chunks';
 import { createHeaderRow, createTextCell } from '../workbook/cells';
 import { writeWorkbook } from '../workbook/writeWorkbook';
@@ -16,8 +20,7 @@ const NAME_WIDTH = 48;
 const NOTE_WIDTH = 32;
 const NUMBER_WIDTH = 17;
 
-const getProfileKey = row =>
-  `${row.units}|${row.sizeMl}|${row.abv}|${row.priceUnit}|${row.category}|${row.productType}|${row.originCountry}`;
+const getProfileKey = row => PROFILE_FIELDS.map(field => row[field]).join();
 
 /** Resolves to each row's `{ name, note, price, model }`. Rows that differ only in price share a model. */
 function createProducts(pricedList, text, reportProgress) {

@@ -1,5 +1,7 @@
+import { joinDetails } from '../../text';
+
 // A priced list is `{ list, market, exchangeRates, rateSet, date }`.
-import { getListTerms, getProductName, isValidRow } from '../../priceList';
+import { getListTerms, getRowName, isValidRow } from '../../priceList';
 import {
   createListPricer,
   describeBadge,
@@ -7,8 +9,8 @@ import {
   describeTier,
   getMarketName,
 } from '../../pricing';
-import { describeFile } from '../files';
-import { joinDetails } from '../labels';
+import { createFileMetadata } from '../files';
+import {} from '../labels';
 import { getTierPrice } from '../tierPrices';
 
 export function describeListTitle({ list, market, date }, text) {
@@ -24,7 +26,7 @@ export function describeListTitle({ list, market, date }, text) {
 
 export function describeListFile({ list, market, date }, extension, text) {
   const name = `${list.name} - ${getMarketName(market, text)}`;
-  return describeFile([name, date], extension);
+  return createFileMetadata([name, date], extension);
 }
 
 export function listPriceHeaders(market, text) {
@@ -61,7 +63,7 @@ export function createRowDescriber(pricedList, text) {
   const describeFailure = reason => text.t('documents.notPriced', { reason });
 
   function describeRow(row) {
-    const name = getProductName(row);
+    const name = getRowName(row);
     if (!isValidRow(row)) {
       const { rowNumber } = row;
       const reason = text.t('documents.priceList.unreadableRow', { rowNumber });

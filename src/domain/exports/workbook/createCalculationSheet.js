@@ -1,5 +1,5 @@
 import { describeBadge, resolveFormula } from '../../pricing';
-import { joinDetails } from '../labels';
+import { joinDetails } from '../../text';
 import {
   createHeaderRow,
   createParagraphRows,

@@ -1,15 +1,5 @@
+import { concatBytes } from '@noble/hashes/utils.js';
 import { strToU8, Zip, ZipDeflate } from 'fflate';
-
-function concatenateBytes(chunks) {
-  const length = chunks.reduce((sum, chunk) => sum + chunk.length, 0);
-  const bytes = new Uint8Array(length);
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
-}
 
 /** Builds a ZIP archive of text entries, and holds only their compressed bytes. */
 export function createZipWriter() {
@@ -34,7 +24,7 @@ export function createZipWriter() {
 
     finishArchive() {
       archive.end();
-      return concatenateBytes(chunks);
+      return concatBytes(...chunks);
     },
   };
 }

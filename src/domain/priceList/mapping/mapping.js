@@ -189,14 +189,14 @@ export function listColumns({ profiles }) {
 }
 
 /** Returns the choices to keep for a supplier's next list. */
-export function rememberMapping({ profiles }, mapping) {
+export function serializeMapping({ profiles }, mapping) {
   const { columns, priceUnit, decimalSeparator, strengthScale } = mapping;
   const labels = profiles.map(({ label }) => normalizeLabel(label));
   return { labels, columns, priceUnit, decimalSeparator, strengthScale };
 }
 
 /**
- * Applies a result of `rememberMapping`. Columns are found by label, so they may have moved.
+ * Applies a result of `serializeMapping`. Columns are found by label, so they may have moved.
  *
  * @returns {?Mapping} null when the sheet no longer has a remembered column.
  */

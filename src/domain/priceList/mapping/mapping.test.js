@@ -2,7 +2,7 @@ import {
   findLayouts,
   isMappingComplete,
   readTextSheet,
-  rememberMapping,
+  serializeMapping,
   restoreMapping,
   setColumn,
   suggestDefaults,
@@ -152,7 +152,7 @@ describe('setColumn', () => {
 
 describe('restoreMapping', () => {
   const layout = createLayout('Wine,Cost,Band B', 'Chablis,96,90');
-  const remembered = rememberMapping(layout, {
+  const remembered = serializeMapping(layout, {
     ...setColumn(layout, suggestMapping(layout), 'price', 2),
     priceUnit: 'case',
   });

@@ -45,7 +45,7 @@ export function createPriceReader(value) {
 }
 
 /** Reads a non-negative value as text, rounded to 10 decimal places. */
-export function createTextReader(value) {
+export function createDecimalTextReader(value) {
   const read = createValueReader(value);
   const lastPlace = fixed.constant('0.0000000001');
   const halfOfLastPlace = fixed.constant('0.00000000005');

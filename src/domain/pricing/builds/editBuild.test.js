@@ -1,5 +1,9 @@
 import * as v from 'valibot';
-import { createInput, inState, UK } from '../../../../test/helpers/pricing';
+import {
+  createInput,
+  createStateFields,
+  UK,
+} from '../../../../test/helpers/pricing';
 import {
   applySupplierTerms,
   BuildSchema,
@@ -16,7 +20,7 @@ import {
   validateBuild,
 } from '..';
 
-const newYork = createInput(inState('NY')).market;
+const newYork = createInput(createStateFields('NY')).market;
 const london = createInput(UK).market;
 const context = { market: newYork, exchangeRates: {} };
 const createRate = rate => ({ rate, source: 'ecb', date: '2027-01-14' });
@@ -224,7 +228,7 @@ describe('a move to a market in another currency', () => {
 });
 
 test('a move within one currency keeps the FX rate and amounts', () => {
-  const market = createInput(inState('FL')).market;
+  const market = createInput(createStateFields('FL')).market;
   expect(moveBuildToMarket(euroBuild, { market, exchangeRates: {} })).toEqual({
     ...euroBuild,
     marketId: market.id,

@@ -1,7 +1,7 @@
 import {
   createInput,
   editBuild,
-  inState,
+  createStateFields,
   overrideRate,
   priceFields,
 } from '../../../../test/helpers/pricing';
@@ -15,7 +15,7 @@ import {
 } from '..';
 
 const createSpiritsInput = (state, build, market) =>
-  createInput(inState(state, market), {
+  createInput(createStateFields(state, market), {
     category: 'spirits',
     price: '120',
     ...build,
@@ -167,9 +167,9 @@ test.each([
   ['NC', '20', false],
   ['PA', '12', false],
 ])('wine in %s at %s%% needs a formula: %s', (state, abv, expected) => {
-  expect(needsControlFormula(createInput(inState(state), { abv }))).toBe(
-    expected,
-  );
+  expect(
+    needsControlFormula(createInput(createStateFields(state), { abv })),
+  ).toBe(expected);
 });
 
 describe('a state with no formula', () => {
@@ -190,9 +190,9 @@ describe('a state with no formula', () => {
     ['ID', '16.1'],
     ['VT', '16.1'],
   ])('%s gives wine at %s%% no price', (state, abv) => {
-    expect(priceFields(inState(state), { abv }).errors).toMatchObject([
-      { code: 'missingStateMarkup' },
-    ]);
+    expect(priceFields(createStateFields(state), { abv }).errors).toMatchObject(
+      [{ code: 'missingStateMarkup' }],
+    );
   });
 
   test('the entered markup replaces the wholesale margin', () => {
@@ -206,7 +206,10 @@ describe('a state with no formula', () => {
 
   test('the market asks for a markup for each category', () => {
     expect(
-      listControlInputs(createInput(inState('PA')).market, bundledRateSet),
+      listControlInputs(
+        createInput(createStateFields('PA')).market,
+        bundledRateSet,
+      ),
     ).toMatchObject([
       { category: 'wine', isRequired: true },
       { category: 'spirits', isRequired: true },

@@ -1,4 +1,8 @@
-import { createInput, inState, UK } from '../../../../test/helpers/pricing';
+import {
+  createInput,
+  createStateFields,
+  UK,
+} from '../../../../test/helpers/pricing';
 import { bundledRateSet as rateSet } from '../../rates';
 import {
   addStep,
@@ -25,7 +29,7 @@ const enableOptions = (market, ...optionIds) =>
     market,
   );
 
-const newYork = createTestMarket(inState('NY'));
+const newYork = createTestMarket(createStateFields('NY'));
 const london = createTestMarket(UK);
 const US_IMPORT_STEPS = [
   'freight',
@@ -38,7 +42,7 @@ const US_IMPORT_STEPS = [
 
 test.each([
   [
-    inState('KY'),
+    createStateFields('KY'),
     [
       ...US_IMPORT_STEPS,
       'us-ky-excise',
@@ -156,7 +160,7 @@ describe('rates', () => {
 
 describe('setJurisdiction', () => {
   const moveToFlorida = market =>
-    setJurisdiction(market, { ...inState('FL'), rateSet });
+    setJurisdiction(market, { ...createStateFields('FL'), rateSet });
   const withStorage = addStep(
     newYork,
     { kind: 'freight', unit: 'perCase', value: '2' },
@@ -167,7 +171,7 @@ describe('setJurisdiction', () => {
     expect(
       moveToFlorida(enableOptions(newYork, 'us-ny-new-york-city')),
     ).toMatchObject({
-      steps: createTestMarket(inState('FL')).steps,
+      steps: createTestMarket(createStateFields('FL')).steps,
       rateOptionIds: [],
     });
   });

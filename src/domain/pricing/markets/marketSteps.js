@@ -1,4 +1,5 @@
 import { nanoid } from 'nanoid/non-secure';
+import { Decimal, isDecimalText } from '../../numbers';
 import { STEP_UNITS } from '../constants';
 
 export function createStep(fields) {
@@ -85,4 +86,19 @@ export function removeStep(market, stepId) {
       step => step.id !== stepId || !canRemoveStep(step),
     ),
   };
+}
+
+/**
+ * Returns the markup that equals the margin `value`, or the margin that equals
+ * the markup `value`. Returns null if `value` has no equivalent.
+ */
+export function getEquivalentPercent({ kind, value }) {
+  if (!isDecimalText(value)) {
+    return null;
+  }
+  const percent = new Decimal(value);
+  const hundred = new Decimal(100);
+  const divisor =
+    kind === 'margin' ? hundred.minus(percent) : hundred.plus(percent);
+  return divisor.gt(0) ? percent.times(100).div(divisor).toFixed(4) : null;
 }

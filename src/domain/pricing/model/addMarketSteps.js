@@ -2,7 +2,7 @@ import { STEP_SCHEDULE_RULES } from '../stepScheduleRules';
 import {
   addCharge,
   addRateCharge,
-  fixCustomsValue,
+  captureCustomsValue,
   getPercentBase,
 } from './charges';
 import { describePlannedStep } from './describePlannedStep';
@@ -19,7 +19,7 @@ function addRateStep(context, planned, rate) {
   const rule = STEP_SCHEDULE_RULES[planned.schedule.kind];
   const description = describePlannedStep(planned, rate);
   if (rule.stage === 'customs') {
-    fixCustomsValue(context);
+    captureCustomsValue(context);
   }
   if (rule.isShareOfRevenue) {
     chain.addStep(description, OPERATIONS.margin, {
@@ -86,7 +86,7 @@ function addUserStep(context, planned) {
 
 function addPlannedStep(context, planned) {
   if (planned.step.kind === 'freight') {
-    fixCustomsValue(context);
+    captureCustomsValue(context);
   }
   if (planned.skippedBecause) {
     context.chain.skipStep(describePlannedStep(planned));

@@ -60,7 +60,7 @@ function addChargeTotal(context, id, kinds) {
 }
 
 /** The customs value is the subtotal before the first freight or customs step. */
-export function fixCustomsValue(context) {
+export function captureCustomsValue(context) {
   context.customsValue ??= context.chain.subtotal;
   return context.customsValue;
 }
@@ -68,7 +68,7 @@ export function fixCustomsValue(context) {
 export function getPercentBase(context, percentBase) {
   switch (percentBase) {
     case 'customsValue':
-      return fixCustomsValue(context);
+      return captureCustomsValue(context);
     case 'netFob':
       return context.netFob;
     case 'stateExciseAndCaseFee':

@@ -1,6 +1,6 @@
 import { decimalArithmetic as math } from '../arithmetic/decimalArithmetic';
 import { getStepChange } from '../model/createChain';
-import { splitPrice } from './describeSale';
+import { splitPrice } from './calculateSale';
 
 const CASE_GROUPS = ['product', 'freight', 'tax', 'distributor'];
 const ZERO = math.constant('0');

@@ -1,4 +1,4 @@
-import { Decimal, roundToCents } from '../../numbers';
+import { roundToCents } from '../../numbers';
 import {
   fixedPointArithmetic,
   formatFixedPoint,
@@ -7,7 +7,7 @@ import { validateDeal } from '../builds/validateBuild';
 import { createError } from '../checkNumber';
 import { createEvaluator } from '../model/cells';
 import { createModel } from '../model/createModel';
-import { formatShare } from './describeSale';
+import { formatShare } from './calculateSale';
 
 const dealModelsByModel = new WeakMap();
 
@@ -21,7 +21,7 @@ function getDealModel(model, input) {
   return dealModelsByModel.get(model);
 }
 
-function describeMarginLeft({ lastMargin }, getValue, deal) {
+function calculateRemainingMargin({ lastMargin }, getValue, deal) {
   if (!lastMargin) {
     return { marginPerCase: null, marginPercent: null, isBelowCost: false };
   }
@@ -68,7 +68,7 @@ function priceDeal(deal, index, { input, model, getValue }) {
     listPrice,
     outletPrice: input.build.outlet === 'retail' ? tiers[0].price : listPrice,
     tiers,
-    ...describeMarginLeft(model.wholesale, getValue, deal),
+    ...calculateRemainingMargin(model.wholesale, getValue, deal),
   };
 }
 
@@ -76,18 +76,4 @@ export function priceDeals(model, getValue, input) {
   return input.build.deals.map((deal, index) =>
     priceDeal(deal, index, { input, model, getValue }),
   );
-}
-
-/** Returns the deepest of the priced `deals` that an order of `caseCount` qualifies for, or null. */
-export function findDeal(deals, caseCount) {
-  return deals
-    .filter(deal => deal.ok && deal.minCases <= caseCount)
-    .reduce(
-      (deepest, deal) =>
-        deepest &&
-        new Decimal(deepest.discountPerCase).gte(deal.discountPerCase)
-          ? deepest
-          : deal,
-      null,
-    );
 }

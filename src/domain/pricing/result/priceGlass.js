@@ -3,7 +3,7 @@ import { decimalArithmetic as math } from '../arithmetic/decimalArithmetic';
 import { getDefaultServingMl } from '../builds/createBuild';
 import { checkServingMl } from '../builds/validateBuild';
 import { PRICE_ENDING_OPERATIONS } from '../model/operations';
-import { formatShare, splitPrice } from './describeSale';
+import { formatShare, splitPrice } from './calculateSale';
 
 /** Prices one serving as its share of the list price. Returns null when the bottle holds no serving. */
 export function priceGlass(model, getValue, { build, market }) {

@@ -30,7 +30,7 @@ function getEnding(input) {
   return isNickelPrice ? '95' : (market.priceEnding ?? '99');
 }
 
-/** Dearer goods move in larger steps: 14.99, 15.99, but 104.99, 109.99. */
+/** A higher `centerPrice` uses a larger interval: 14.99, 15.99, but 104.99, 109.99. */
 function getInterval(centerPrice, endingInterval) {
   if (centerPrice.gte(500)) {
     return '25';
@@ -59,6 +59,11 @@ export function listPricePoints({ count = 7, ...input }) {
       .times(firstIndex + index)
       .minus(ending.offset)
       .toFixed(2);
-    return { targetPrice, ...solve(targetPrice) };
+    const solution = solve(targetPrice);
+    // Rounding down keeps a quoted cost within its price point.
+    const quotedValue = solution.ok
+      ? new Decimal(solution.value).toFixed(2, Decimal.ROUND_DOWN)
+      : null;
+    return { targetPrice, quotedValue, ...solution };
   });
 }

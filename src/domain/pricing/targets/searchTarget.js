@@ -4,21 +4,22 @@ import {
 } from '../arithmetic/fixedPointArithmetic';
 
 /*
- * A problem is `{ cheapest, dearest, probes, toValue, getPrice, getUnroundedPrice }`
+ * A problem is `{ valueAtMinPrice, valueAtMaxPrice, probes, toValue, getPrice, getUnroundedPrice }`
  * in fixed-point values. `getPrice` returns null where a subtotal is negative,
  * which happens only at the cheap end of the range.
  */
 
 const CENT = math.constant('0.01');
-const TICK = math.constant('0.0001');
+const RESOLUTION = math.constant('0.0001');
 const TWO = BigInt(2);
 
-const isIncreasing = problem => problem.dearest > problem.cheapest;
+const isIncreasing = problem =>
+  problem.valueAtMaxPrice > problem.valueAtMinPrice;
 
-function isInRange({ cheapest, dearest }, value) {
+function isInRange({ valueAtMinPrice, valueAtMaxPrice }, value) {
   return (
-    (value >= cheapest && value <= dearest) ||
-    (value >= dearest && value <= cheapest)
+    (value >= valueAtMinPrice && value <= valueAtMaxPrice) ||
+    (value >= valueAtMaxPrice && value <= valueAtMinPrice)
   );
 }
 
@@ -32,7 +33,7 @@ function listNeighbors(problem, value, interval) {
 /** Returns the roundest value near `value` that gives `price`, or undefined. */
 function findRoundValue(problem, value, price) {
   return listNeighbors(problem, value, CENT)
-    .concat(listNeighbors(problem, value, TICK))
+    .concat(listNeighbors(problem, value, RESOLUTION))
     .find(
       candidate =>
         isInRange(problem, candidate) && problem.getPrice(candidate) === price,
@@ -60,26 +61,26 @@ export function solveByAlgebra(problem, targetPrice) {
 }
 
 /**
- * Finds the dearest value whose price does not exceed `targetPrice`. Returns
+ * Finds the valueAtMaxPrice value whose price does not exceed `targetPrice`. Returns
  * `{ value, price }`, `{ lowestPrice }` or `{ highestPrice }`.
  */
 export function solveByBisection(problem, targetPrice) {
-  const { getPrice, dearest } = problem;
+  const { getPrice, valueAtMaxPrice } = problem;
   const isWithinTarget = value =>
     (getPrice(value) ?? targetPrice) <= targetPrice;
-  let within = floorToMultiple(problem.cheapest, TICK);
-  let beyond = dearest;
+  let within = floorToMultiple(problem.valueAtMinPrice, RESOLUTION);
+  let beyond = valueAtMaxPrice;
   if (!isWithinTarget(within)) {
     return { lowestPrice: getPrice(within) };
   }
-  if (isWithinTarget(dearest)) {
-    const highestPrice = getPrice(dearest);
+  if (isWithinTarget(valueAtMaxPrice)) {
+    const highestPrice = getPrice(valueAtMaxPrice);
     return highestPrice === targetPrice
-      ? { value: dearest, price: targetPrice }
+      ? { value: valueAtMaxPrice, price: targetPrice }
       : { highestPrice };
   }
-  while (beyond - within > TICK || within - beyond > TICK) {
-    const middle = floorToMultiple((within + beyond) / TWO, TICK);
+  while (beyond - within > RESOLUTION || within - beyond > RESOLUTION) {
+    const middle = floorToMultiple((within + beyond) / TWO, RESOLUTION);
     if (isWithinTarget(middle)) {
       within = middle;
     } else {

@@ -24,10 +24,10 @@ function createProblem(model, sale, { variable, cell, build }) {
     { cell: sale.unrounded ?? sale.price, createReader: createValueReader },
   ].concat(listGuardOutputs(model));
   const evaluate = compileCells({ outputs, variableCell: cell, build });
-  const { cheapest, dearest } = variable.getRange(model, build);
+  const { valueAtMinPrice, valueAtMaxPrice } = variable.getRange(model, build);
   return {
-    cheapest,
-    dearest,
+    valueAtMinPrice,
+    valueAtMaxPrice,
     probes: variable.probes,
     toValue: variable.toValue,
     getUnroundedPrice: value => evaluate(value)[1],
@@ -47,7 +47,7 @@ function isLegalMinimum(model, build, price) {
   return price === legalMinimum;
 }
 
-function describeFailure(model, build, { lowestPrice, highestPrice }) {
+function createFailure(model, build, { lowestPrice, highestPrice }) {
   if (lowestPrice !== undefined) {
     const reason = isLegalMinimum(model, build, lowestPrice)
       ? 'belowMinimumPrice'
@@ -100,7 +100,7 @@ export function createSolver(input) {
         ? solveByBisection(problem, targetPrice)
         : { value, price: targetPrice };
     if (solution.value === undefined) {
-      return { solveFor, ...describeFailure(model, build, solution) };
+      return { solveFor, ...createFailure(model, build, solution) };
     }
     return {
       ok: true,

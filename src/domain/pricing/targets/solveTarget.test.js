@@ -1,12 +1,13 @@
 import {
   createInput,
   importFrom,
-  inState,
+  createStateFields,
   UK,
 } from '../../../../test/helpers/pricing';
 import { createTier, listPricePoints, solveTarget } from '..';
+import { priceBuild } from '../priceBuild';
 
-const DUTY_PAID = inState('NY', { costStart: 'dutyPaid' });
+const DUTY_PAID = createStateFields('NY', { costStart: 'dutyPaid' });
 
 const solve = (solveFor, targetPrice, market, build) =>
   solveTarget({ ...createInput(market, build), solveFor, targetPrice });
@@ -65,7 +66,9 @@ test('the value has four decimals where cents cannot reach the target', () => {
 });
 
 test('a target below the point where the tariff exceeds the duty is solved', () => {
-  expect(solve('fob', '0.75', inState('NY'), importFrom('FR'))).toMatchObject({
+  expect(
+    solve('fob', '0.75', createStateFields('NY'), importFrom('FR')),
+  ).toMatchObject({
     ok: true,
     price: '0.75',
   });
@@ -79,7 +82,7 @@ test('a price ending gives the nearest price below the target', () => {
 
 test('a state’s rounding gives the highest FOB for the price below the target', () => {
   expect(
-    solve('fob', '19.29', inState('NC'), { category: 'spirits' }),
+    solve('fob', '19.29', createStateFields('NC'), { category: 'spirits' }),
   ).toMatchObject({ value: '120.00', price: '19.25', isExact: false });
 });
 
@@ -108,7 +111,8 @@ test.each([
 
 test('a control state has no wholesale margin to solve for', () => {
   expect(
-    solve('margin', '20', inState('MI'), { category: 'spirits' }).reason,
+    solve('margin', '20', createStateFields('MI'), { category: 'spirits' })
+      .reason,
   ).toBe('noMarginStep');
 });
 
@@ -151,7 +155,10 @@ describe('listPricePoints', () => {
 
   test('the points end in .95 where a state prices in nickels', () => {
     expect(
-      listTargets(createInput(inState('NC'), { category: 'spirits' }), '20'),
+      listTargets(
+        createInput(createStateFields('NC'), { category: 'spirits' }),
+        '20',
+      ),
     ).toEqual(['18.95', '19.95', '20.95']);
   });
 
@@ -161,7 +168,7 @@ describe('listPricePoints', () => {
 });
 
 test('reaches the current price when the allowance exceeds the net FOB', () => {
-  const input = createInput(inState('NY'), {
+  const input = createInput(createStateFields('NY'), {
     price: '5',
     freightPerCase: '20',
     depletionPerCase: '8',

@@ -7,10 +7,10 @@ const ZERO = math.constant('0');
 const ONE = math.constant('1');
 const HUNDRED = math.constant('100');
 
-const keepValue = value => value;
+const identity = value => value;
 
 /*
- * What each solver varies. `cheapest` and `dearest` are the ends of its range.
+ * What each solver varies. `valueAtMinPrice` and `valueAtMaxPrice` are the ends of its range.
  * The unrounded price is linear in a coordinate, and `toValue` maps that
  * coordinate to the variable; `probes` are two coordinates to measure at.
  */
@@ -19,20 +19,20 @@ export const TARGET_VARIABLES = {
     placeholderFields: { price: '1' },
     findCell: model => model.cellList.findCell('price'),
     getRange: () => ({
-      cheapest: math.constant('0.0001'),
-      dearest: math.constant(String(LIMITS.price.max)),
+      valueAtMinPrice: math.constant('0.0001'),
+      valueAtMaxPrice: math.constant(String(LIMITS.price.max)),
     }),
     // High enough that a tariff which includes the duty exceeds that duty.
     probes: [math.constant('1000000'), math.constant('2000000')],
-    toValue: keepValue,
+    toValue: identity,
     getCurrentValue: ({ build }) => build.price,
   },
   margin: {
     placeholderFields: {},
     findCell: model => model.wholesale.lastMargin?.rate,
     getRange: () => ({
-      cheapest: ZERO,
-      dearest: math.constant(String(LIMITS.marginPercent.max)),
+      valueAtMinPrice: ZERO,
+      valueAtMaxPrice: math.constant(String(LIMITS.marginPercent.max)),
     }),
     // The coordinate is the multiplier, 1 / (1 - margin).
     probes: [ONE, math.constant('2')],
@@ -45,14 +45,14 @@ export const TARGET_VARIABLES = {
     findCell: model => model.cellList.findCell('depletionPerCase'),
     // Never proposes more than the net FOB, unless the build already has more.
     getRange: (model, build) => ({
-      cheapest: math.max(
+      valueAtMinPrice: math.max(
         createEvaluator(math, build)(model.netFob),
         math.constant(build.depletionPerCase ?? '0'),
       ),
-      dearest: ZERO,
+      valueAtMaxPrice: ZERO,
     }),
     probes: [ZERO, ONE],
-    toValue: keepValue,
+    toValue: identity,
     getCurrentValue: ({ build }) => build.depletionPerCase ?? '0',
   },
 };

@@ -7,7 +7,7 @@ import {
   createInput,
   createTextContext,
   importFrom,
-  inState,
+  createStateFields,
   priceFields,
   UK,
 } from '../../../../test/helpers/pricing';
@@ -91,7 +91,10 @@ test('an error away from its field names the field', () => {
 
 test('a missing tariff names the origin', () => {
   expect(
-    describeError(priceFields(inState('NY'), importFrom('LB')).errors[0], text),
+    describeError(
+      priceFields(createStateFields('NY'), importFrom('LB')).errors[0],
+      text,
+    ),
   ).toContain('goods from Lebanon');
 });
 
@@ -118,7 +121,7 @@ test('a recalled rate says that it has no source', () => {
 });
 
 test('an unnamed market takes the name of its state', () => {
-  expect(getMarketName(createInput(inState('NY')).market, text)).toBe(
+  expect(getMarketName(createInput(createStateFields('NY')).market, text)).toBe(
     'New York',
   );
 });

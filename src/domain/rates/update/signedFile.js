@@ -2,6 +2,7 @@ import { TextDecoder, TextEncoder } from '@exodus/bytes/encoding-lite.js';
 import { hashes, sign, verifyAsync } from '@noble/ed25519';
 import { sha512 } from '@noble/hashes/sha2.js';
 import { bytesToHex, concatBytes, hexToBytes } from '@noble/hashes/utils.js';
+import { yieldToEventLoop } from '../../scheduling';
 
 /*
  * A signed file is the JSON document {"signature":"<hex>","rateSet":{...}}.
@@ -22,7 +23,7 @@ async function hashInChunks(bytes) {
   const hash = sha512.create();
   for (let start = 0; start < bytes.length; start += HASH_CHUNK_BYTE_COUNT) {
     hash.update(bytes.subarray(start, start + HASH_CHUNK_BYTE_COUNT));
-    await new Promise(resolve => setTimeout(resolve, 0));
+    await yieldToEventLoop();
   }
   return hash.digest();
 }

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Screen } from '../../../components';
+import { Columns, Screen } from '../../../components';
 import { useFormat } from '../../../i18n';
-import { spacing, useLayout } from '../../../theme';
+import { useLayout } from '../../../theme';
 import { LetterheadCard } from './LetterheadCard';
 import { PreviewCard } from './PreviewCard';
 import { PricesCard } from './PricesCard';
@@ -16,7 +15,6 @@ export function CustomerSheetForm({ sources, listId }) {
   const format = useFormat();
   const form = useCustomerSheetForm({ sources, listId });
   const { isWide } = useLayout();
-  const columnStyle = [styles.columns, isWide && styles.wideColumn];
   const count = form.selection.selectedItems.length;
   return (
     <Screen
@@ -28,23 +26,17 @@ export function CustomerSheetForm({ sources, listId }) {
       isFullWidth={isWide}
       footer={<SheetActions form={form} />}
     >
-      <View style={[styles.columns, isWide && styles.wideColumns]}>
-        <View style={columnStyle}>
+      <Columns>
+        <>
           <ProductsCard form={form} />
           <PricesCard form={form} />
           <SheetNotices form={form} />
-        </View>
-        <View style={columnStyle}>
+        </>
+        <>
           <LetterheadCard form={form} />
           <PreviewCard form={form} />
-        </View>
-      </View>
+        </>
+      </Columns>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  columns: { gap: spacing.md },
-  wideColumns: { flexDirection: 'row' },
-  wideColumn: { flex: 1 },
-});

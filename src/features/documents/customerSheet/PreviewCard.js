@@ -4,8 +4,8 @@ import {
   describeAbv,
   describePack,
   describeStatus,
-  joinDetails,
 } from '../../../domain/exports';
+import { joinDetails } from '../../../domain/text';
 import { useTextContext } from '../../../i18n';
 import { createStylesHook, spacing, useTheme } from '../../../theme';
 

@@ -1,8 +1,7 @@
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { AppText, Button, ListRow, Notice, Sheet } from '../../../components';
-import { getProductName } from '../../../domain/exports';
-import { findExchangeRate } from '../../../domain/pricing';
+import { findExchangeRate, getProductName } from '../../../domain/pricing';
 import { useTextContext } from '../../../i18n';
 import { useAppStore } from '../../../stores/AppContext';
 import { ExchangeRateSheet } from '../../exchangeRates/ExchangeRateSheet';

@@ -1,9 +1,9 @@
-const MARGIN_KINDS = ['margin', 'markup'];
+import { PROFIT_KINDS } from '../../../domain/pricing';
 
 /** Returns true when a case price is the user's own landed cost. */
 export function isPricedAtCost(market, pricedProducts) {
   const hasMargin = market.steps.some(
-    step => MARGIN_KINDS.includes(step.kind) && Number(step.value) > 0,
+    step => PROFIT_KINDS.includes(step.kind) && Number(step.value) > 0,
   );
   return (
     !hasMargin &&

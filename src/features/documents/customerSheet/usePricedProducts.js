@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { createProductPricer, mapInChunks } from '../../../domain/exports';
+import { createProgressReporter } from '../../../domain/scheduling/createProgressReporter';
 import { useAppStore } from '../../../stores/AppContext';
-import { createProgressReporter } from '../createProgressReporter';
 
 /** Returns `priceItem({ source, itemId })`, which prices each item once. */
 function createItemPricer(context) {

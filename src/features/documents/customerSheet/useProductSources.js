@@ -1,17 +1,12 @@
 import { useMemo } from 'react';
+import { describeAbv, describePack } from '../../../domain/exports';
 import {
-  describeAbv,
-  describePack,
-  getProductName,
-  joinDetails,
-} from '../../../domain/exports';
-import {
-  getProductName as getRowName,
+  getRowName,
   isValidRow,
   searchEntries,
 } from '../../../domain/priceList';
-import { getMarketName } from '../../../domain/pricing';
-import { matchesSearch } from '../../../domain/text';
+import { getMarketName, getProductName } from '../../../domain/pricing';
+import { joinDetails, matchesSearch } from '../../../domain/text';
 import { useTextContext } from '../../../i18n';
 import { useAppStore } from '../../../stores/AppContext';
 

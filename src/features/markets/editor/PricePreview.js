@@ -1,9 +1,8 @@
 import { View } from 'react-native';
-import { AppText, Button, Icon } from '../../../components';
 import { useTextContext } from '../../../i18n';
 import { createStylesHook, radii, spacing } from '../../../theme';
+import { NoPriceMessage } from '../../build/NoPriceMessage';
 import { PriceFigures } from '../../build/PriceFigures';
-import { usePro } from '../../pro';
 import { describeMissingPrice } from '../describeMarket';
 
 function describeNoPreview(row, text) {
@@ -15,44 +14,9 @@ function describeNoPreview(row, text) {
     : describeMissingPrice(row, text);
 }
 
-function NoPreviewMessage({ market, pricing, onEnterRate }) {
-  const text = useTextContext();
-  const styles = useStyles();
-  const { requirePro } = usePro();
-  const { needsPro, errors } = pricing.result;
-  const isRateMissing = errors[0]?.field === 'rate';
-  return (
-    <View style={styles.messageRow}>
-      <Icon name="information-outline" color="footerAccent" />
-      <AppText
-        accessibilityLiveRegion="polite"
-        variant="caption"
-        color="onFooter"
-        maxFontSizeMultiplier={1.3}
-        style={styles.message}
-      >
-        {describeNoPreview({ market, ...pricing }, text)}
-      </AppText>
-      {needsPro && (
-        <Button
-          label={text.t('pro.unlock')}
-          isCompact
-          onPress={() => requirePro('controlStates')}
-        />
-      )}
-      {isRateMissing && (
-        <Button
-          label={text.t('build.enterRate')}
-          isCompact
-          onPress={() => onEnterRate(errors[0].params.rateId)}
-        />
-      )}
-    </View>
-  );
-}
-
 /** The current build's prices in the unsaved `market`, from useDraftPricing. */
 export function PricePreview({ market, pricing, onEnterRate }) {
+  const text = useTextContext();
   const styles = useStyles();
   const { build, result } = pricing;
   return (
@@ -60,9 +24,9 @@ export function PricePreview({ market, pricing, onEnterRate }) {
       {result.ok ? (
         <PriceFigures result={result} outlet={build.outlet} />
       ) : (
-        <NoPreviewMessage
-          market={market}
-          pricing={pricing}
+        <NoPriceMessage
+          result={result}
+          message={describeNoPreview({ market, ...pricing }, text)}
           onEnterRate={onEnterRate}
         />
       )}
@@ -80,6 +44,4 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: radii.card,
     backgroundColor: colors.footer,
   },
-  messageRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  message: { flex: 1 },
 }));

@@ -1,30 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { AppText, Button, Sheet } from '../../../components';
+import { ConfirmSheet } from '../../../components';
 
 /** Asks to save before the Rates screen, which edits the saved market. */
-export function SaveFirstSheet({ isOpen, onConfirm, onClose }) {
+export function SaveFirstSheet(props) {
   const { t } = useTranslation();
   return (
-    <Sheet
-      isOpen={isOpen}
+    <ConfirmSheet
       title={t('marketEditor.saveFirstTitle')}
-      onClose={onClose}
-    >
-      <AppText color="secondaryText">
-        {t('marketEditor.saveFirstMessage')}
-      </AppText>
-      <Button
-        label={t('marketEditor.saveAndContinue')}
-        onPress={() => {
-          onClose();
-          onConfirm();
-        }}
-      />
-      <Button
-        label={t('common.keepEditing')}
-        variant="neutral"
-        onPress={onClose}
-      />
-    </Sheet>
+      message={t('marketEditor.saveFirstMessage')}
+      confirmLabel={t('marketEditor.saveAndContinue')}
+      confirmVariant="primary"
+      cancelLabel={t('common.keepEditing')}
+      {...props}
+    />
   );
 }

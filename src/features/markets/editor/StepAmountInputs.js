@@ -6,9 +6,13 @@ import {
   LabeledInput,
   SegmentedControl,
 } from '../../../components';
-import { describeRateUnit, listStepUnits } from '../../../domain/pricing';
+import {
+  describeRateUnit,
+  listStepUnits,
+  PROFIT_KINDS,
+} from '../../../domain/pricing';
 import { useTextContext } from '../../../i18n';
-import { describeProfitStep, PROFIT_KINDS } from './marginAndMarkup';
+import { describeProfitStep } from './marginAndMarkup';
 
 const MAX_NAME_LENGTH = 60;
 

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { Badge, ContextMenu, ListRow, RateBadge } from '../../../components';
-import { Decimal } from '../../../domain/numbers';
-import { describeStep } from '../../../domain/pricing';
+import { describeStep, getStepsChange } from '../../../domain/pricing';
 import { useTextContext } from '../../../i18n';
 import { createStylesHook } from '../../../theme';
 
@@ -12,7 +11,7 @@ function describeFigures(resultSteps, { format }) {
   if (!first || first.skippedBecause) {
     return {};
   }
-  const change = new Decimal(last.output).minus(first.input).toFixed();
+  const change = getStepsChange(resultSteps);
   return {
     value: format.formatMoney(change, last.currency, { isSigned: true }),
     valueCaption: format.formatMoney(last.output, last.currency),

@@ -1,21 +1,4 @@
-import { Decimal, isDecimalText } from '../../../domain/numbers';
-
-export const PROFIT_KINDS = ['margin', 'markup'];
-
-/**
- * Returns the markup that equals the margin `value`, or the margin that equals
- * the markup `value`. Returns null if `value` has no equivalent.
- */
-export function getEquivalentPercent({ kind, value }) {
-  if (!isDecimalText(value)) {
-    return null;
-  }
-  const percent = new Decimal(value);
-  const hundred = new Decimal(100);
-  const divisor =
-    kind === 'margin' ? hundred.minus(percent) : hundred.plus(percent);
-  return divisor.gt(0) ? percent.times(100).div(divisor).toFixed(4) : null;
-}
+import { getEquivalentPercent } from '../../../domain/pricing';
 
 /** Says what a margin or markup step is a share of, and what it equals. */
 export function describeProfitStep(step, { t, format }) {

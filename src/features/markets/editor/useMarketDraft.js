@@ -31,7 +31,7 @@ export function useMarketDraft(initialMarket) {
     base: initialMarket,
     draft: initialMarket,
   });
-  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
 
   const { base, draft, hasChanges, hasConflict } = useMemo(
     () => rebaseEdit(edit, savedMarket ?? edit.base),
@@ -44,13 +44,13 @@ export function useMarketDraft(initialMarket) {
 
   function getError(field) {
     const error = errors.find(other => other.field === field);
-    const isShown = error && (wasSubmitted || error.code !== 'required');
+    const isShown = error && (hasSubmitted || error.code !== 'required');
     return isShown ? describeError(error, text) : undefined;
   }
 
   /** Returns false, with every error shown, if the draft is not valid. */
   function saveDraft() {
-    setWasSubmitted(errors.length > 0);
+    setHasSubmitted(errors.length > 0);
     if (errors.length > 0) {
       showToast({ message: text.t('markets.fixErrors'), isError: true });
       return false;

@@ -6,6 +6,7 @@ import {
   readPhotoSheet,
   readTextSheet,
 } from '../../../domain/priceList';
+import { deleteTemporaryFile } from '../../../storage/deleteTemporaryFile';
 
 const FILE_EXTENSION = /\.\w+$/;
 
@@ -26,7 +27,7 @@ export function createSourceReaders({ files, textReader }) {
         ...findLayouts(readFileSheets(bytes)),
       };
     } finally {
-      await files.deleteFile(uri);
+      await deleteTemporaryFile(files, uri);
     }
   }
 
@@ -39,7 +40,7 @@ export function createSourceReaders({ files, textReader }) {
       }
       return { name: '', ...findLayouts([readPhotoSheet(lines)]) };
     } finally {
-      await files.deleteFile(uri);
+      await deleteTemporaryFile(files, uri);
     }
   }
 

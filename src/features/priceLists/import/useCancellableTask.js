@@ -1,9 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { createProgressReporter } from '../../../domain/scheduling/createProgressReporter';
 
-// Work runs for this long before the interface gets a turn.
-const TIME_SLICE_MS = 50;
-
-const yieldToInterface = () => new Promise(resolve => setTimeout(resolve, 0));
+const IDLE_STATE = { task: null, error: null };
 
 /**
  * Runs one task at a time. `runTask(work, onResult)` calls `work(reportProgress)`,
@@ -13,49 +11,33 @@ const yieldToInterface = () => new Promise(resolve => setTimeout(resolve, 0));
  * @returns {{task: ?{progress?: number}, error: ?Error}} `task` is null while idle.
  */
 export function useCancellableTask() {
-  const [state, setState] = useState({ task: null, error: null });
-  const currentTaskId = useRef(0);
+  const [state, setState] = useState(IDLE_STATE);
+  const controllerRef = useRef(null);
 
   const cancelTask = useCallback(() => {
-    currentTaskId.current += 1;
-    setState({ task: null, error: null });
+    controllerRef.current?.abort();
+    setState(IDLE_STATE);
   }, []);
+
   useEffect(() => cancelTask, [cancelTask]);
 
-  const runTask = useCallback((work, onResult) => {
-    currentTaskId.current += 1;
-    const taskId = currentTaskId.current;
-    const isCancelled = () => currentTaskId.current !== taskId;
-    let sliceEnd = 0;
-
-    async function reportProgress(progress) {
-      if (
-        !isCancelled() &&
-        (progress === undefined || Date.now() >= sliceEnd)
-      ) {
-        setState({ task: { progress }, error: null });
-        await yieldToInterface();
-        sliceEnd = Date.now() + TIME_SLICE_MS;
+  const runTask = useCallback(async (work, onResult) => {
+    controllerRef.current?.abort();
+    controllerRef.current = new AbortController();
+    const { signal } = controllerRef.current;
+    const onProgress = progress =>
+      setState({ task: { progress }, error: null });
+    try {
+      const result = await work(createProgressReporter({ signal, onProgress }));
+      if (!signal.aborted) {
+        setState(IDLE_STATE);
+        onResult(result);
       }
-      if (isCancelled()) {
-        throw new Error(`Task ${taskId} was cancelled`);
-      }
-    }
-
-    function finishTask(error) {
-      if (!isCancelled()) {
+    } catch (error) {
+      if (!signal.aborted) {
         setState({ task: null, error });
       }
     }
-
-    work(reportProgress)
-      .then(result => {
-        if (!isCancelled()) {
-          onResult(result);
-        }
-        finishTask(null);
-      })
-      .catch(finishTask);
   }, []);
 
   return { ...state, runTask, cancelTask };

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { rememberMapping } from '../../../domain/priceList';
+import { serializeMapping } from '../../../domain/priceList';
 import { useStores } from '../../../stores/AppContext';
 
 /** Returns a function that saves the list, keeps the mapping with its supplier, and opens the list. */
@@ -16,7 +16,7 @@ export function useSaveImport() {
     if (supplier) {
       saveSupplier({
         ...supplier,
-        columnMapping: rememberMapping(layout, mapping),
+        columnMapping: serializeMapping(layout, mapping),
       });
     }
     const name =

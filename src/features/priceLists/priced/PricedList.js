@@ -1,7 +1,7 @@
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { ActionSheet, Screen } from '../../../components';
 import {
-  getProductName,
+  getRowName,
   isValidRow,
   searchEntries,
   sortEntries,
@@ -105,7 +105,7 @@ export function PricedList({ list, market, terms, entries }) {
       {selectedRow && (
         <ActionSheet
           isOpen
-          title={getProductName(selectedRow)}
+          title={getRowName(selectedRow)}
           subtitle={format.formatPack(selectedRow)}
           actions={listActions(selectedRow)}
           onClose={() => setSelectedRow(null)}

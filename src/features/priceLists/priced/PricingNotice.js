@@ -6,7 +6,7 @@ import { describeErrorWithField } from '../../../domain/pricing';
 import { useTextContext } from '../../../i18n';
 import { RateDetailsSheet } from '../../rates/RateDetailsSheet';
 
-/** Says why the first valid row without a price has none, and leads to the remedy. */
+/** Says why the first valid row without a price has none, and leads to the recoveryAction. */
 export function PricingNotice({ entries, market, terms, onEditTerms }) {
   const text = useTextContext();
   const { t } = text;
@@ -18,7 +18,7 @@ export function PricingNotice({ entries, market, terms, onEditTerms }) {
   );
   const [error] = failures[0]?.result.errors ?? [];
 
-  function getRemedy() {
+  function getRecoveryAction() {
     if (error.field === 'rate') {
       const build = createListBuild(terms, failures[0].row);
       return {
@@ -43,7 +43,7 @@ export function PricingNotice({ entries, market, terms, onEditTerms }) {
           tone="warning"
           title={t('priceLists.unpricedCount', { count: failures.length })}
           message={describeErrorWithField(error, text)}
-          action={getRemedy()}
+          action={getRecoveryAction()}
         />
       )}
       {rateEntry && (

@@ -46,7 +46,7 @@ export function useRowActions({ listId, terms, onEdit }) {
         );
       showToast({
         message: t('priceLists.rowRemoved', { number: row.rowNumber }),
-        action: { label: t('common.undo'), onPress: restoreRow },
+        onUndo: restoreRow,
       });
     }
 

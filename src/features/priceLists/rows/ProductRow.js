@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, RateBadge } from '../../../components';
-import { getProductName } from '../../../domain/priceList';
+import { getRowName } from '../../../domain/priceList';
 import { describeErrorWithField } from '../../../domain/pricing';
 import { useTextContext } from '../../../i18n';
 import { spacing } from '../../../theme';
@@ -16,7 +16,7 @@ function ProductName({ row, result }) {
   return (
     <>
       <AppText variant="strong" numberOfLines={3}>
-        {getProductName(row)}
+        {getRowName(row)}
       </AppText>
       {result?.ok === false && (
         <AppText variant="caption" color="danger">

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { AppText, ContextMenu, Icon, Touchable } from '../../../components';
-import { getProductName, isValidRow } from '../../../domain/priceList';
+import { getRowName, isValidRow } from '../../../domain/priceList';
 import { useTextContext } from '../../../i18n';
 import { createStylesHook, spacing } from '../../../theme';
 import { describeRowErrors } from './describeRowErrors';
@@ -15,7 +15,7 @@ function ErrorRow({ row }) {
     <>
       <View style={styles.body}>
         <AppText variant="strong" numberOfLines={3}>
-          {getProductName(row) || row.sourceText}
+          {getRowName(row) || row.sourceText}
         </AppText>
         <AppText variant="caption" color="danger">
           {text.t('priceLists.rowNumber', { number: row.rowNumber })}

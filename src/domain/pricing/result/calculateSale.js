@@ -39,7 +39,7 @@ function isRaisedToMinimum({ minimum, beforeMinimum }, getValue) {
 }
 
 /** Returns the price of one tier or of the list, with the seller's profit after rounding. */
-export function describeSale(cells, seller, getValue) {
+export function calculateSale(cells, seller, getValue) {
   const price = getValue(cells.price);
   const { revenue } = splitPrice(price, seller.stage, getValue);
   const profit = revenue.minus(getValue(seller.bottleCost));
@@ -54,7 +54,7 @@ export function describeSale(cells, seller, getValue) {
 export function listTiers(model, getValue) {
   return model.tiers.map(cells => {
     const { tier } = cells;
-    const sale = describeSale(cells, model.store, getValue);
+    const sale = calculateSale(cells, model.store, getValue);
     if (tier) {
       return {
         id: tier.id,

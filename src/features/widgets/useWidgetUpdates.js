@@ -1,13 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { showTab } from '../../components';
 import { useTextContext } from '../../i18n';
 import { useServices, useStores } from '../../stores/AppContext';
 import { createWidgetPayload } from './createWidgetPayload';
 
 const UPDATE_DELAY_MS = 1500;
-const WIDGET_URL = 'shelfward://build';
 
 /** Sends the current build to the widgets once typing pauses or the app hides. */
 export function useWidgetUpdates() {
@@ -27,7 +24,7 @@ export function useWidgetUpdates() {
       // A failed update leaves nothing for the user to do; the next edit retries.
       widgets
         .updateWidget(createWidgetPayload(pricing.getState(), text))
-        .catch(() => {});
+        .catch(console.warn);
     }
 
     function scheduleUpdate() {
@@ -44,19 +41,4 @@ export function useWidgetUpdates() {
       subscription.remove();
     };
   }, [widgets, pricing, text]);
-}
-
-/** Shows Build when a widget is tapped. A cold start opens there by itself. */
-export function useWidgetTaps() {
-  const { links } = useServices();
-  const navigation = useNavigation();
-  useEffect(
-    () =>
-      links.subscribeToUrls(url => {
-        if (url === WIDGET_URL) {
-          showTab(navigation, 'Build');
-        }
-      }),
-    [links, navigation],
-  );
 }
