@@ -73,7 +73,7 @@ export function OptionSheet({ options, value, onChange, ...sheetProps }) {
 
 const styles = StyleSheet.create({
   list: { flexGrow: 0 },
-  // A fixed height keeps the search field still while the list is filtered.
+  // A fixed height stops the search field moving while the list is filtered.
   searchableList: { flexGrow: 0, height: 420 },
   empty: { padding: spacing.xl, textAlign: 'center' },
 });

@@ -21,7 +21,7 @@ export function createExchangeRatesStore({ services, records }) {
     exchangeRates: storedRates.readValue() ?? {},
     isFetching: false,
 
-    /** Stores the rate of a pair, or forgets the pair when `rate` is not a positive number. */
+    /** Stores the rate of a pair, or removes the pair when `rate` is not a positive number. */
     saveExchangeRate({ from, to, ...fields }) {
       const exchangeRates = { ...get().exchangeRates };
       const { success, output } = v.safeParse(ExchangeRateSchema, fields);

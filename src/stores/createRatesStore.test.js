@@ -16,7 +16,7 @@ beforeEach(async () => {
 
 afterEach(() => hosts.stop());
 
-/** Returns a device whose storage survives each `launchStore` call. */
+/** Returns a device whose storage persists across each `launchStore` call. */
 function createDevice() {
   const values = new Map();
   const storage = {

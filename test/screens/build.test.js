@@ -108,7 +108,7 @@ test('a foreign currency switches to direct import and says so', async () => {
   expect(screen.getByText(/^Switched to direct import/)).toBeOnTheScreen();
 });
 
-test('a mode chosen by hand survives a foreign currency', async () => {
+test('a mode chosen by hand is preserved with a foreign currency', async () => {
   await renderApp(UK_EXAMPLE);
   await selectOption('Direct import');
   await selectOption('In-country');

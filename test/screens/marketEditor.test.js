@@ -75,7 +75,7 @@ describe('saving', () => {
     expect(screen.getByLabelText('Price')).toBeOnTheScreen();
   });
 
-  test('an edit survives a visit to the Rates screen', async () => {
+  test('an edit is preserved across a visit to the Rates screen', async () => {
     await renderEditor();
     enterText(GP_LABEL, '50');
 

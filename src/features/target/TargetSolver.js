@@ -28,7 +28,7 @@ export function TargetSolver({ input, result }) {
   const [targetPrice, setTargetPrice] = useState(null);
   const [solveFor, setSolveFor] = useState('fob');
   const [selectedTierId, setSelectedTierId] = useState(null);
-  // The table stays put when one of its rows becomes the target.
+  // tableCenter is unchanged when a row becomes the target.
   const [tableCenter, setTableCenter] = useState(null);
   const deferredCenter = useDeferredValue(tableCenter);
 

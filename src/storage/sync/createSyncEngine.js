@@ -50,7 +50,7 @@ export function createSyncEngine({ records, libraryStorage, syncStore }) {
     return isOwnSnapshot(name) && digest !== digests.get(partition);
   }
 
-  /** Merges all of a snapshot or none of it. Returns 'merged' or a errorCode. */
+  /** Merges all of a snapshot or none of it. Returns 'merged' or an error code. */
   async function mergeSnapshot(text) {
     const snapshot = parseSnapshot(text);
     if (!snapshot.ok) {
@@ -66,7 +66,7 @@ export function createSyncEngine({ records, libraryStorage, syncStore }) {
     return 'merged';
   }
 
-  /** Returns a Map from each remote name to 'known', 'merged' or a errorCode. */
+  /** Returns a Map from each remote name to 'known', 'merged' or an error code. */
   async function pullChanges(assertEnabled) {
     const digests = await partitions.getDigests();
     // Reading an outdated snapshot again restores any record damaged locally.

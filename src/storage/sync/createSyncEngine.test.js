@@ -58,7 +58,7 @@ describe('merging', () => {
     ]);
   });
 
-  test('simultaneous pushes both survive', async () => {
+  test('simultaneous pushes are both preserved', async () => {
     const { phone, tablet } = createDevicePair();
     saveSupplier(phone, 'a');
     saveSupplier(tablet, 'b');
@@ -67,7 +67,7 @@ describe('merging', () => {
     expect(listSupplierNames(phone)).toEqual(['a', 'b']);
   });
 
-  test('different settings changed on two devices both survive', async () => {
+  test('different settings changed on two devices are both preserved', async () => {
     const { phone, tablet } = createDevicePair();
     phone.stores.settings.getState().updateSettings({ theme: 'ember' });
     tablet.stores.settings.getState().updateSettings({ locale: 'es' });

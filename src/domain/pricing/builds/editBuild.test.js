@@ -218,7 +218,7 @@ describe('a move to a market in another currency', () => {
     expect(moveBuildToMarket(moved, context).freightPerCase).toBe('12');
   });
 
-  test('survives storage while it waits for a rate', () => {
+  test('is preserved in storage while it waits for a rate', () => {
     const stored = v.parse(
       BuildSchema,
       JSON.parse(JSON.stringify(moveToLondon(euroBuild))),

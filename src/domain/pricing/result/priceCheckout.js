@@ -9,7 +9,7 @@ function calculateTax(rate, price, build) {
     : toLitres(math, new Decimal(build.sizeMl)).times(rate.amount);
 }
 
-/** Returns the liquor taxes that the till adds to one bottle at `price`, or null. */
+/** Returns the liquor taxes added at checkout to one bottle at `price`, or null. */
 export function priceCheckout(
   { retailTax, retailVolumeTax },
   price,

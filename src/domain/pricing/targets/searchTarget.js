@@ -6,7 +6,7 @@ import {
 /*
  * A problem is `{ valueAtMinPrice, valueAtMaxPrice, probes, toValue, getPrice, getUnroundedPrice }`
  * in fixed-point values. `getPrice` returns null where a subtotal is negative,
- * which happens only at the cheap end of the range.
+ * which happens only at the minimum-price end of the range.
  */
 
 const CENT = math.constant('0.01');
@@ -23,7 +23,7 @@ function isInRange({ valueAtMinPrice, valueAtMaxPrice }, value) {
   );
 }
 
-/** Returns the multiples of `interval` on each side of `value`, the cheaper first. */
+/** Returns the multiples of `interval` on each side of `value`, the lower-priced first. */
 function listNeighbors(problem, value, interval) {
   const below = floorToMultiple(value, interval);
   const above = below === value ? value : below + interval;
@@ -61,17 +61,17 @@ export function solveByAlgebra(problem, targetPrice) {
 }
 
 /**
- * Finds the valueAtMaxPrice value whose price does not exceed `targetPrice`. Returns
+ * Finds the value with the highest price that does not exceed `targetPrice`. Returns
  * `{ value, price }`, `{ lowestPrice }` or `{ highestPrice }`.
  */
 export function solveByBisection(problem, targetPrice) {
   const { getPrice, valueAtMaxPrice } = problem;
   const isWithinTarget = value =>
     (getPrice(value) ?? targetPrice) <= targetPrice;
-  let within = floorToMultiple(problem.valueAtMinPrice, RESOLUTION);
-  let beyond = valueAtMaxPrice;
-  if (!isWithinTarget(within)) {
-    return { lowestPrice: getPrice(within) };
+  let feasibleValue = floorToMultiple(problem.valueAtMinPrice, RESOLUTION);
+  let infeasibleValue = valueAtMaxPrice;
+  if (!isWithinTarget(feasibleValue)) {
+    return { lowestPrice: getPrice(feasibleValue) };
   }
   if (isWithinTarget(valueAtMaxPrice)) {
     const highestPrice = getPrice(valueAtMaxPrice);
@@ -79,16 +79,22 @@ export function solveByBisection(problem, targetPrice) {
       ? { value: valueAtMaxPrice, price: targetPrice }
       : { highestPrice };
   }
-  while (beyond - within > RESOLUTION || within - beyond > RESOLUTION) {
-    const middle = floorToMultiple((within + beyond) / TWO, RESOLUTION);
+  while (
+    infeasibleValue - feasibleValue > RESOLUTION ||
+    feasibleValue - infeasibleValue > RESOLUTION
+  ) {
+    const middle = floorToMultiple(
+      (feasibleValue + infeasibleValue) / TWO,
+      RESOLUTION,
+    );
     if (isWithinTarget(middle)) {
-      within = middle;
+      feasibleValue = middle;
     } else {
-      beyond = middle;
+      infeasibleValue = middle;
     }
   }
-  const price = getPrice(within);
+  const price = getPrice(feasibleValue);
   return price === null
-    ? { lowestPrice: getPrice(beyond) }
-    : { value: findRoundValue(problem, within, price), price };
+    ? { lowestPrice: getPrice(infeasibleValue) }
+    : { value: findRoundValue(problem, feasibleValue, price), price };
 }

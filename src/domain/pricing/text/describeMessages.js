@@ -14,7 +14,7 @@ function describeMissingRate({ code, params }, text) {
   return t(`pricing.errors.${code}`, {
     context: dependsOnOrigin ? 'origin' : undefined,
     schedule: describeSchedule(params, text),
-    place: params.state && t(`regions.${params.state}`),
+    jurisdiction: params.state && t(`regions.${params.state}`),
     origin: params.originCountry && t(`countries.${params.originCountry}`),
   });
 }
@@ -68,7 +68,7 @@ export function describeErrorWithField(error, text) {
 
 export function describeNotice({ code, params }, { t, format }) {
   return t(`pricing.notices.${code}`, {
-    place: params.state && t(`regions.${params.state}`),
+    jurisdiction: params.state && t(`regions.${params.state}`),
     origin: params.originCountry && t(`countries.${params.originCountry}`),
     date: params.date && format.formatDate(params.date),
     price: params.price && format.formatMoney(params.price, params.currency),

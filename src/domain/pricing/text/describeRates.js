@@ -13,7 +13,7 @@ export function getMarketName(market, { t }) {
 export function describeSchedule({ kind, country, state, locality }, { t }) {
   return t(`schedules.kinds.${kind}`, {
     context: country,
-    place: locality ?? (state ? t(`regions.${state}`) : ''),
+    jurisdiction: locality ?? (state ? t(`regions.${state}`) : ''),
   });
 }
 

@@ -97,7 +97,7 @@ export function ProductPickerSheet({ source, selection, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  // A fixed height keeps the search field still while the list is filtered.
+  // A fixed height stops the search field moving while the list is filtered.
   list: { flexShrink: 1, height: 460, marginBottom: -spacing.lg },
   empty: { padding: spacing.xl, textAlign: 'center' },
 });

@@ -117,7 +117,7 @@ function UnpricedProducts({ products, market, selection }) {
   );
 }
 
-/** Names the selected products that have no price in the market, and offers remedies. */
+/** Names the selected products that have no price in the market, and offers recovery actions. */
 export function UnpricedNotice({
   form: { pricedProducts, market, selection },
 }) {
