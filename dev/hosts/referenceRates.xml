@@ -18,6 +18,9 @@
 			<Cube currency='BRL' rate='6.0000'/>
 			<Cube currency='CAD' rate='1.6200'/>
 			<Cube currency='CNY' rate='8.0000'/>
+			<Cube currency='HKD' rate='9.1000'/>
+			<Cube currency='KRW' rate='1700.00'/>
+			<Cube currency='SGD' rate='1.5000'/>
 			<Cube currency='ILS' rate='3.6000'/>
 			<Cube currency='MXN' rate='21.0000'/>
 			<Cube currency='NZD' rate='2.0000'/>

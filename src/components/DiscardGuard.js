@@ -1,14 +1,12 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from './ConfirmSheet';
+import { DiscardSheet } from './DiscardSheet';
 
 /**
  * Asks before the user leaves a screen that has unsaved changes. Once
  * `isFinished` is true (after Save or Delete), it goes back without asking.
  */
 export function DiscardGuard({ hasChanges, isFinished }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
 
@@ -22,12 +20,8 @@ export function DiscardGuard({ hasChanges, isFinished }) {
   }, [isFinished, navigation]);
 
   return (
-    <ConfirmSheet
+    <DiscardSheet
       isOpen={blockedAction !== null}
-      title={t('common.discardTitle')}
-      message={t('common.discardMessage')}
-      confirmLabel={t('common.discard')}
-      cancelLabel={t('common.keepEditing')}
       onConfirm={() => navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(null)}
     />

@@ -9,22 +9,19 @@ import { Touchable } from './Touchable';
 
 const SHORT_DURATION_MS = 2200;
 const LONG_DURATION_MS = 6000;
-const TAB_BAR_CLEARANCE = 72;
 
-/**
- * Shows a message over the header, where it covers no input. With `onUndo`
- * it appears at the bottom, within reach of a thumb.
- */
+/** Shows a message over the header, where it covers no input or main button. */
 export function showToast({ message, isError = false, onUndo }) {
   AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
     type: 'message',
     text1: message,
-    position: onUndo ? 'bottom' : 'top',
     visibilityTime: onUndo || isError ? LONG_DURATION_MS : SHORT_DURATION_MS,
     props: { isError, onUndo },
   });
 }
+
+export const hideToast = () => Toast.hide();
 
 function ToastMessage({ message, isError, onUndo }) {
   const { t } = useTranslation();
@@ -41,7 +38,7 @@ function ToastMessage({ message, isError, onUndo }) {
       {onUndo && (
         <Touchable
           onPress={() => {
-            Toast.hide();
+            hideToast();
             onUndo();
           }}
           style={styles.action}
@@ -67,7 +64,6 @@ export function ToastHost() {
       config={TOAST_CONFIG}
       type="message"
       topOffset={insets.top + spacing.sm}
-      bottomOffset={insets.bottom + TAB_BAR_CLEARANCE}
     />
   );
 }

@@ -5,7 +5,7 @@ export const PRODUCT_TYPES = {
   spirits: ['whisky', 'brandy', 'rum', 'gin', 'vodka', 'liqueur', 'other'],
 };
 export const DEFAULT_PRODUCT_TYPE = { wine: 'still', spirits: 'other' };
-export const DEFAULT_ABV = { wine: '12.5', spirits: '40' };
+export const DEFAULT_ABV = { wine: '12.5', fortified: '20', spirits: '40' };
 
 export const PURCHASE_CURRENCIES =
   'EUR USD GBP AUD NZD CAD CHF ZAR CLP ARS JPY MXN BRL CNY CZK DKK HKD HUF ILS KRW NOK PLN RON SEK SGD'.split(

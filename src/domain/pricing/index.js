@@ -3,6 +3,7 @@ export {
   createBuildInMarket,
   getDefaultServingMl,
   setCategory,
+  setProductType,
 } from './builds/createBuild';
 export {
   applySupplierTerms,
@@ -15,7 +16,11 @@ export {
   setMode,
   setOrigin,
 } from './builds/editBuild';
-export { findExchangeRate, getConversion } from './builds/exchangeRates';
+export {
+  findExchangeRate,
+  getConversion,
+  isUsableRate,
+} from './builds/exchangeRates';
 export { validateBuild } from './builds/validateBuild';
 export { checkNumber, checkOptionalNumber } from './checkNumber';
 export {

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { FormScrollView } from '../../components';
 import { spacing } from '../../theme';
 import { RateChangeNotice } from '../rates/RateChangeNotice';
-import { BuildNotices } from './BuildNotices';
+import { UpcomingRateNotice } from '../rates/UpcomingRateNotice';
 import { CostCard } from './CostCard';
 import { CurrencyRiskCard } from './CurrencyRiskCard';
 import { OutletPricesCard } from './OutletPricesCard';
@@ -18,7 +18,7 @@ export function BuildForm() {
         <CostCard />
         <ProductCard />
         {/* Below the main inputs, so that a notice never moves them mid-entry. */}
-        <BuildNotices />
+        <UpcomingRateNotice />
         <ShippingCard />
         <OutletPricesCard />
         <CurrencyRiskCard />

@@ -8,6 +8,7 @@ import { useAppStore } from '../../stores/AppContext';
 import { BuildDecimalInput } from './BuildDecimalInput';
 import { describeNoPrice } from './describeNoPrice';
 import { OutletPriceRows } from './OutletPriceRows';
+import { isWarning, ResultNotices } from './ResultNotices';
 import { useBuildValue, useMarket } from './useBuildField';
 import { withDeferredPricing } from './withDeferredPricing';
 
@@ -27,12 +28,17 @@ function OutletPrices({ input, result }) {
     );
   }
   return (
-    <View>
-      <OutletPriceRows build={input.build} result={result} />
-      <AppText variant="caption" color="secondaryText">
-        {describeSalesTax(result, text)}
-      </AppText>
-    </View>
+    <>
+      <ResultNotices
+        notices={result.notices.filter(notice => !isWarning(notice))}
+      />{' '}
+      <View>
+        <OutletPriceRows build={input.build} result={result} />
+        <AppText variant="caption" color="secondaryText">
+          {describeSalesTax(result, text)}
+        </AppText>
+      </View>
+    </>
   );
 }
 

@@ -5,6 +5,7 @@ import { createStylesHook, radii, spacing } from '../../theme';
 import { useCommandActions } from '../commands/useCommandActions';
 import { RateDetailsSheet } from '../rates/RateDetailsSheet';
 import { FooterActions } from './FooterActions';
+import { FooterNotice } from './FooterNotice';
 import { NoPriceMessage } from './NoPriceMessage';
 import { PriceFigures } from './PriceFigures';
 import { useMarket } from './useBuildField';
@@ -38,6 +39,7 @@ export function PriceFooter() {
   const [missingRateId, setMissingRateId] = useState(null);
   return (
     <View style={styles.footer}>
+      <FooterNotice />
       <View style={styles.prices}>
         <FooterPrices
           menuActions={menuActions}

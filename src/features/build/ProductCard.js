@@ -15,6 +15,7 @@ import {
   PRODUCT_TYPES,
   setCategory,
   setOrigin,
+  setProductType,
 } from '../../domain/pricing';
 import { BuildDecimalInput } from './BuildDecimalInput';
 import {
@@ -95,7 +96,8 @@ export function ProductCard() {
             value,
             label: t(`product.type.${value}`),
           }))}
-          {...useBuildField('productType')}
+          value={useBuildValue('productType')}
+          onChange={value => editBuild(build => setProductType(build, value))}
         />
         <OriginInput
           {...useBuildField('originCountry')}

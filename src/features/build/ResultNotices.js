@@ -4,12 +4,14 @@ import { useTextContext } from '../../i18n';
 
 const INFORMATIVE_CODES = ['statePrice', 'stateMinimumPrice'];
 
-export function ResultNotices({ result }) {
+export const isWarning = notice => !INFORMATIVE_CODES.includes(notice.code);
+
+export function ResultNotices({ notices }) {
   const text = useTextContext();
-  return result.notices?.map(notice => (
+  return notices.map(notice => (
     <Notice
       key={notice.code}
-      tone={INFORMATIVE_CODES.includes(notice.code) ? 'accent' : 'warning'}
+      tone={isWarning(notice) ? 'warning' : 'accent'}
       message={describeNotice(notice, text)}
     />
   ));

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../components';
 import { useStores } from '../../stores/AppContext';
+import { showBuildUndoToast } from './showBuildUndoToast';
 
 /** Returns a function that clears the build and offers to bring it back. */
 export function useStartNewBuild() {
@@ -9,7 +9,7 @@ export function useStartNewBuild() {
   return function startNewBuild() {
     const state = stores.build.getState();
     state.startNewBuild();
-    showToast({
+    showBuildUndoToast(stores.build, {
       message: t('build.newBuildStarted'),
       onUndo: () => state.openBuild(state.build),
     });

@@ -32,7 +32,7 @@ function Details({ input, result }) {
   return (
     <>
       <BreakdownCard result={result} outlet={input.build.outlet} />
-      <ResultNotices result={result} />
+      <ResultNotices notices={result.notices} />
       <ResultStepsCard
         icon="format-list-numbered"
         title={t('details.caseSteps')}

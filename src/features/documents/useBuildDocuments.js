@@ -15,7 +15,8 @@ export function useBuildDocuments() {
   function requirePricing() {
     const { input, result } = stores.pricing.getState();
     if (result?.ok) {
-      return { input, result };
+      const deals = stores.pro.getState().isPro ? result.deals : [];
+      return { input, result: { ...result, deals } };
     }
     const message = result
       ? describeNoPrice(result, text)

@@ -1,7 +1,8 @@
 import { useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { DecimalInput, InputAction } from '../../components';
-import { describeExchangeRateSource } from '../../domain/pricing';
+import { getPairKey } from '../../domain/exchangeRates';
+import { describeExchangeRateSource, isUsableRate } from '../../domain/pricing';
 import { useTextContext } from '../../i18n';
 import { useStores } from '../../stores/AppContext';
 import { useDailyRate } from './useDailyRate';
@@ -16,18 +17,31 @@ export function ExchangeRateInput({ conversion, error, onChange, ...props }) {
   const { t } = text;
   const stores = useStores();
   const inputRef = useRef(null);
+  const ratesBeforeTyping = useRef(null);
   const { from, to } = conversion;
 
-  function changeRate(exchangeRate) {
-    onChange(exchangeRate);
+  const saveRate = exchangeRate =>
     stores.exchangeRates
       .getState()
       .saveExchangeRate({ from, to, ...exchangeRate });
+
+  function changeRate(exchangeRate) {
+    ratesBeforeTyping.current = null;
+    onChange(exchangeRate);
+    saveRate(exchangeRate);
   }
 
+  // Clearing the field restores the remembered rate that its keystrokes replaced.
   function enterRate(rate) {
     const { today } = stores.calendar.getState();
-    changeRate({ rate, source: 'manual', date: today });
+    const exchangeRate = { rate, source: 'manual', date: today };
+    ratesBeforeTyping.current ??= stores.exchangeRates.getState().exchangeRates;
+    onChange(exchangeRate);
+    saveRate(
+      isUsableRate(rate)
+        ? exchangeRate
+        : ratesBeforeTyping.current[getPairKey(from, to)],
+    );
   }
 
   const { fetchDailyRate, isFetching, failureMessage } = useDailyRate(
@@ -47,6 +61,9 @@ export function ExchangeRateInput({ conversion, error, onChange, ...props }) {
       label={t('exchangeRates.label', { from, to })}
       value={conversion.rate}
       onChange={enterRate}
+      onBlur={() => {
+        ratesBeforeTyping.current = null;
+      }}
       error={isFetching ? undefined : (failureMessage ?? error)}
       hint={
         isFetching

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components';
 import { applySupplierTerms } from '../../domain/pricing';
 import { useStores } from '../../stores/AppContext';
+import { showBuildUndoToast } from '../build/showBuildUndoToast';
 
 /** Returns `applySupplier` and `deleteSupplier`, which both offer an undo. */
 export function useSupplierActions() {
@@ -14,7 +15,7 @@ export function useSupplierActions() {
       editBuild((current, context) =>
         applySupplierTerms(current, supplier, context),
       );
-      showToast({
+      showBuildUndoToast(stores.build, {
         message: t('suppliers.applied', { name: supplier.name }),
         onUndo: () => openBuild(build),
       });

@@ -21,7 +21,7 @@ function useStatusNotice() {
   }
   const explanation =
     status === 'failed'
-      ? t(`sync.problems.${errorCode}`)
+      ? t(`sync.errors.${errorCode}`)
       : t(`sync.providers.${provider}.${status}`);
   return { tone: 'warning', message: `${explanation}\n${lastSync}` };
 }

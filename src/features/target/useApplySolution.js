@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { showTab, showToast } from '../../components';
+import { showTab } from '../../components';
 import { applySolution } from '../../domain/pricing';
 import { useTextContext } from '../../i18n';
 import { useStores } from '../../stores/AppContext';
+import { showBuildUndoToast } from '../build/showBuildUndoToast';
 import { formatSolvedValue } from './describeAnswer';
 
 /** Returns a function that writes a solution to the build or its market. */
@@ -21,7 +22,7 @@ export function useApplySolution() {
 
     saveRecords(applySolution(input, { solveFor, value, stepId }));
     showTab(navigation, 'Build');
-    showToast({
+    showBuildUndoToast(stores.build, {
       message: t(`target.applied.${solveFor}`, {
         value: formatSolvedValue(value, { solveFor, input, format }),
       }),

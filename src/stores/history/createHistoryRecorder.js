@@ -8,7 +8,12 @@ export const EDIT_RUN_TIMEOUT_MS = 60_000;
  * Decides when the current build becomes an entry. A run of edits shares one
  * entry, which each auto-save updates. Once the run ends, that entry is final.
  */
-export function createHistoryRecorder({ services, stores, saveEntry }) {
+export function createHistoryRecorder({
+  services,
+  stores,
+  saveEntry,
+  readNewestEntry,
+}) {
   const getTime = () => services.clock.getNow().getTime();
   const quoteTracker = createQuoteTracker();
   let pendingSnapshot = null;
@@ -102,6 +107,7 @@ export function createHistoryRecorder({ services, stores, saveEntry }) {
       }
       cancelPendingSave();
       const snapshot = createSnapshot(pricing);
+      lastEntry ??= readNewestEntry();
       const isUnchanged = lastEntry && isSameSnapshot(lastEntry, snapshot);
       if (!isUnchanged || lastEntry.isAutoSaved) {
         const isUpdate = isUnchanged || canUpdateLastEntry(snapshot);

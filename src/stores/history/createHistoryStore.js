@@ -56,7 +56,17 @@ export function createHistoryStore({ services, records, stores }) {
     publishChanges([entry.id]);
   }
 
-  const recorder = createHistoryRecorder({ services, stores, saveEntry });
+  function readNewestEntry() {
+    const [entryId] = store.getState().listEntryIds();
+    return entryId && entries.readRecord(entryId);
+  }
+
+  const recorder = createHistoryRecorder({
+    services,
+    stores,
+    saveEntry,
+    readNewestEntry,
+  });
 
   const store = createStore(() => ({
     ...createReaders(),

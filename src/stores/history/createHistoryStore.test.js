@@ -222,3 +222,10 @@ test('a restart lists the entries without reading one', () => {
   createStores(services).history.getState().listEntryIds();
   expect(listHistoryKeys(getString)).toEqual([]);
 });
+
+test('saving an unchanged build after a restart adds no entry', () => {
+  saveBuild({ price: '70' });
+  stores = createStores(services);
+  getHistory().saveCurrentBuild();
+  expect(listSavedBuilds()).toEqual(['70']);
+});

@@ -42,7 +42,7 @@ const ROW_DEFAULTS = {
   sizeMl: 750,
   productType: 'still',
   wineAbv: DEFAULT_ABV.wine,
-  fortifiedAbv: '20',
+  fortifiedAbv: DEFAULT_ABV.fortified,
   spiritsAbv: DEFAULT_ABV.spirits,
 };
 

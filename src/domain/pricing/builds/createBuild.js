@@ -9,6 +9,11 @@ const DEFAULT_SERVING_ML = {
   NZ: { wine: '150', spirits: '30' },
 };
 
+const USUAL_ABV = {
+  wine: { min: 0.5, max: 24 },
+  spirits: { min: 15, max: 80 },
+};
+
 export function createBuild(fields = {}) {
   const category = fields.category ?? 'wine';
   const definedFields = Object.entries(fields).filter(
@@ -66,16 +71,33 @@ export function getDefaultServingMl(build, market) {
   return DEFAULT_SERVING_ML[market.country][build.category];
 }
 
-/** Changes the category, and resets the fields whose defaults depend on it. */
+function getDefaultAbv({ category, productType }) {
+  return productType === 'fortified'
+    ? DEFAULT_ABV.fortified
+    : DEFAULT_ABV[category];
+}
+
+/** Changes the category or type. A typed ABV stays if the new goods can have it. */
+function changeGoods(build, fields) {
+  const changed = { ...build, ...fields };
+  const { min, max } = USUAL_ABV[changed.category];
+  const isTyped = build.abv !== getDefaultAbv(build);
+  const isUsual = Number(build.abv) >= min && Number(build.abv) <= max;
+  const keepsAbv = isTyped && (isUsual || changed.category === build.category);
+  return keepsAbv ? changed : { ...changed, abv: getDefaultAbv(changed) };
+}
+
+export function setProductType(build, productType) {
+  return changeGoods(build, { productType });
+}
+
 export function setCategory(build, category) {
   if (category === build.category) {
     return build;
   }
-  return {
-    ...build,
+  return changeGoods(build, {
     category,
     productType: DEFAULT_PRODUCT_TYPE[category],
-    abv: DEFAULT_ABV[category],
     servingMl: null,
-  };
+  });
 }

@@ -17,6 +17,7 @@ import {
   setExchangeRate,
   setMode,
   setOrigin,
+  setProductType,
   validateBuild,
 } from '..';
 
@@ -296,4 +297,18 @@ describe('a stateside build in another country', () => {
     });
     expect(fxRate).toBeNull();
   });
+});
+
+test('a typed spirits strength is kept when the category becomes spirits', () => {
+  expect(setCategory(createBuild({ abv: '46' }), 'spirits').abv).toBe('46');
+});
+
+test('fortified wine replaces the default strength', () => {
+  expect(setProductType(createBuild(), 'fortified').abv).toBe('20');
+});
+
+test('fortified wine keeps a typed strength', () => {
+  expect(setProductType(createBuild({ abv: '15' }), 'fortified').abv).toBe(
+    '15',
+  );
 });

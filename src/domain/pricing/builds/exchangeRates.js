@@ -4,7 +4,7 @@ import { LIMITS } from '../constants';
 
 const INVERSE_SIGNIFICANT_DIGITS = 6;
 
-const isUsableRate = rate =>
+export const isUsableRate = rate =>
   isDecimalText(rate) && Number(rate) > 0 && Number(rate) <= LIMITS.fxRate.max;
 
 /** Returns the remembered `{ rate, source, date }` of a pair or of its inverse, whichever is newer, or null. */

@@ -11,9 +11,12 @@ export function getMarketName(market, { t }) {
 
 /** Names a schedule, given any record with its `kind`, `country` and `state`. */
 export function describeSchedule({ kind, country, state, locality }, { t }) {
+  const regionName = state ? t(`regions.${state}`) : '';
   return t(`schedules.kinds.${kind}`, {
     context: country,
-    jurisdiction: locality ?? (state ? t(`regions.${state}`) : ''),
+    jurisdiction: locality
+      ? t(`schedules.localities.${locality}`, { defaultValue: locality })
+      : regionName,
   });
 }
 

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import {
   Button,
   DecimalInput,
+  FormSheet,
   InputRow,
   LabeledInput,
   Notice,
   OriginInput,
   PackInput,
-  Sheet,
 } from '../../../components';
 import { correctRow, isValidRow } from '../../../domain/priceList';
 import { useTextContext } from '../../../i18n';
@@ -25,27 +25,29 @@ export function RowEditorSheet({ row, currency, onSave, onClose }) {
   const { t } = text;
   const [changes, setChanges] = useState({});
   const draft = { ...row, ...changes };
-  const update = fields => setChanges(previous => ({ ...previous, ...fields }));
+  const updateFields = fields =>
+    setChanges(previous => ({ ...previous, ...fields }));
   const bindField = field => ({
     value: draft[field],
-    onChange: value => update({ [field]: value }),
+    onChange: value => updateFields({ [field]: value }),
   });
   const hasName = draft.name.trim() !== '';
 
-  function save() {
+  function saveRow() {
     onClose();
     onSave(row, changes);
   }
 
   return (
-    <Sheet
+    <FormSheet
+      hasChanges={Object.keys(changes).length > 0}
       isOpen
       title={t('priceLists.rowNumber', { number: row.rowNumber })}
       footer={
         <Button
           label={t('priceLists.saveRow')}
           isDisabled={!hasName || !isValidRow(correctRow(row, changes))}
-          onPress={save}
+          onPress={saveRow}
         />
       }
       onClose={onClose}
@@ -67,7 +69,7 @@ export function RowEditorSheet({ row, currency, onSave, onClose }) {
           units={draft.units}
           sizeMl={draft.sizeMl}
           error={describePackError(draft, text)}
-          onChange={update}
+          onChange={updateFields}
         />
         <DecimalInput
           label={t('build.abv')}
@@ -87,6 +89,6 @@ export function RowEditorSheet({ row, currency, onSave, onClose }) {
         <ProductTypeInput {...bindField('productType')} />
         <OriginInput {...bindField('originCountry')} />
       </InputRow>
-    </Sheet>
+    </FormSheet>
   );
 }

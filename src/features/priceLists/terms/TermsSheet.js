@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
+  FormSheet,
   LabeledInput,
   OutletControl,
-  Sheet,
 } from '../../../components';
 import { TermsForm } from './TermsForm';
 
@@ -20,7 +20,8 @@ export function TermsSheet({
 }) {
   const { t } = useTranslation();
   const [name, setName] = useState(list.name);
-  const [terms, setTerms] = useState(savedTerms);
+  const [initialTerms] = useState(savedTerms);
+  const [terms, setTerms] = useState(initialTerms);
 
   function saveTerms() {
     onClose();
@@ -28,7 +29,8 @@ export function TermsSheet({
   }
 
   return (
-    <Sheet
+    <FormSheet
+      hasChanges={name !== list.name || terms !== initialTerms}
       isOpen
       title={t('priceLists.terms.edit')}
       footer={<Button label={t('common.save')} onPress={saveTerms} />}
@@ -50,6 +52,6 @@ export function TermsSheet({
         needsOrigin={list.rows.some(row => row.originCountry === null)}
         onEdit={setTerms}
       />
-    </Sheet>
+    </FormSheet>
   );
 }
