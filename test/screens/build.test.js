@@ -172,3 +172,18 @@ test('Details shows each step with its formula and output', async () => {
     screen.getByRole('button', { name: /Customs duty/ }),
   ).toHaveTextContent(/9 L × \$0\.063.*\$125\.63\+\$0\.57/);
 });
+
+test('typing withdraws the offer to undo New build', async () => {
+  await renderApp(UK_EXAMPLE);
+  await pressControl('Start a new build');
+  enterText('Price', '72');
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
+test('the footer warns when an import is priced without excise', async () => {
+  await renderApp({
+    markets: [{ country: 'UK', costStart: 'dutyPaid' }],
+    build: { price: '60', mode: 'direct', originCountry: 'FR' },
+  });
+  expect(screen.getByText(/so no excise is added/)).toBeOnTheScreen();
+});

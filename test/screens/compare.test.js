@@ -8,6 +8,7 @@ import {
 } from '../helpers/examples';
 import { readFooterPrices } from '../helpers/footer';
 import {
+  chooseOption,
   enterText,
   openTab,
   pressControl,
@@ -134,4 +135,14 @@ test('tapping a row prices the build in that market', async () => {
 test('a build with no cost asks for one', async () => {
   await renderCompare({ build: { price: null } });
   expect(screen.getByText('No price yet')).toBeOnTheScreen();
+});
+
+test('a stateside cost pays import duty in another country', async () => {
+  await renderCompare({ build: { mode: 'stateside', originCountry: null } });
+  await enterRate('EUR → GBP', '0.87');
+  expect(getRow('London')).not.toHaveTextContent(/£/);
+
+  await chooseOption('Origin', 'United States');
+  // The UK charges £0.90 of customs duty on this case of US wine.
+  expect(getRow('London')).toHaveTextContent(/£129\.72/);
 });

@@ -203,3 +203,26 @@ test('takes a missing exchange rate by hand when offline', async () => {
   const [, row] = await exportRows(services);
   expect(row[4]).toBe('94.45');
 });
+
+test('a history product takes a newer exchange rate, which the form names', async () => {
+  await openSheet({
+    seed(stores) {
+      stores.history.getState().saveCurrentBuild();
+      stores.exchangeRates
+        .getState()
+        .saveExchangeRate({
+          from: 'EUR',
+          to: 'USD',
+          rate: '1.25',
+          source: 'ecb',
+          date: '2027-01-14',
+        });
+    },
+  });
+  await pressControl('History');
+  await pressControl(/^All products/, 'checkbox');
+  await pressControl('Done');
+  expect(
+    screen.getByText(/EUR → USD · 1\.25 · ECB · 14 Jan 2027/),
+  ).toBeOnTheScreen();
+});

@@ -1,7 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { NEW_YORK_EXAMPLE } from '../helpers/examples';
-import { enterText, renderApp, restartApp } from '../helpers/renderApp';
+import {
+  chooseOption,
+  enterText,
+  renderApp,
+  restartApp,
+} from '../helpers/renderApp';
 import { setUpHosts } from '../helpers/setUpHosts';
 
 const FIELD_LABEL = 'EUR → USD';
@@ -113,4 +118,15 @@ test('a reply that arrives after a currency change is discarded', async () => {
   await waitForReply();
 
   expect(screen.getByLabelText('GBP → USD')).toHaveDisplayValue('');
+});
+
+test('clearing the field keeps the remembered rate', async () => {
+  await renderBuild();
+  await fetchDailyRate();
+
+  ['1.17', '1', ''].forEach(typedText => enterText(FIELD_LABEL, typedText));
+  await chooseOption('Currency', 'GBP');
+  await chooseOption('Currency', 'EUR');
+
+  expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('1.1700');
 });

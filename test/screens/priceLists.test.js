@@ -2,6 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 import { UK_MARKET } from '../helpers/examples';
 import { addPriceList } from '../helpers/priceLists';
 import {
+  chooseOption,
   enterText,
   openTab,
   pressControl,
@@ -99,7 +100,7 @@ test('gives an error row a context menu without build actions', async () => {
   ]);
 });
 
-test('asks for an exchange rate after a move to another currency, then reprices', async () => {
+test('asks for an exchange rate and an origin after a move to another country, then reprices', async () => {
   await openList();
   await pressControl(/^Change market/);
   await selectOption('Ireland');
@@ -107,6 +108,7 @@ test('asks for an exchange rate after a move to another currency, then reprices'
 
   await pressControl('Change the terms');
   enterText('GBP → EUR', '1.20');
+  await chooseOption('Origin, where a row has none', 'Spain');
   await pressControl('Save');
   // (60 x 1.20 + 9 L x 4.2484 excise) / 12 / 0.8 x 1.23
   expect(screen.getByText('€14.12')).toBeOnTheScreen();
@@ -138,4 +140,13 @@ test('undoes the deletion of a list', async () => {
   expect(screen.getByText('Price a whole list at once')).toBeOnTheScreen();
   await pressControl('Undo');
   expect(screen.getByText('Spring offer')).toBeOnTheScreen();
+});
+
+test('asks before discarding edited terms', async () => {
+  await openList();
+  await pressControl('Terms');
+  enterText('Freight', '4');
+  await pressControl('Close');
+  await pressControl('Keep editing');
+  expect(screen.getByLabelText('Freight')).toHaveDisplayValue('4');
 });

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, MessageView } from '../../components';
 import { useServices } from '../../stores/AppContext';
 
-/** Explains why there is no camera view, and offers the recoveryAction if one exists. */
+/** Explains why there is no camera view, and offers a recovery action if one exists. */
 export function CameraMessage({ camera }) {
   const { t } = useTranslation();
   const { links } = useServices();

@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-
 import { createDevice } from '../../../test/library/createDevice';
 import {
   createHistoryRecord,
@@ -118,6 +117,9 @@ function assertAfterOperations(assertOutcome) {
     { seed: SEED, numRuns: 100 },
   );
 }
+
+// The store logs each injected failure.
+beforeAll(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
 
 test('three devices converge', () =>
   assertAfterOperations(({ devices: [firstDevice, ...otherDevices] }) => {

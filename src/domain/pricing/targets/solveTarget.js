@@ -18,13 +18,17 @@ function findSaleCells(model, { build, tierId }) {
   return model.tiers.find(cells => cells.tier?.id === tierId) ?? model.tiers[0];
 }
 
-function createProblem(model, sale, { variable, cell, build }) {
+function createProblem(model, sale, { variable, cell, build, currentValue }) {
   const outputs = [
     { cell: sale.price, createReader: createValueReader },
     { cell: sale.unrounded ?? sale.price, createReader: createValueReader },
   ].concat(listGuardOutputs(model));
   const evaluate = compileCells({ outputs, variableCell: cell, build });
-  const { valueAtMinPrice, valueAtMaxPrice } = variable.getRange(model, build);
+  const { valueAtMinPrice, valueAtMaxPrice } = variable.getRange(
+    model,
+    build,
+    currentValue,
+  );
   return {
     valueAtMinPrice,
     valueAtMaxPrice,
@@ -83,10 +87,12 @@ export function createSolver(input) {
   if (!cell) {
     return () => ({ ok: false, solveFor, reason: 'noMarginStep' });
   }
+  const currentValue = variable.getCurrentValue(input, cell);
   const problem = createProblem(model, findSaleCells(model, input), {
     variable,
     cell,
     build,
+    currentValue,
   });
   const hasStateRounding = model.plan.control?.hasFormula;
 
@@ -106,7 +112,7 @@ export function createSolver(input) {
       ok: true,
       solveFor,
       value: formatValue(solution.value),
-      currentValue: variable.getCurrentValue(input, cell),
+      currentValue,
       price: formatFixedPoint(solution.price),
       isExact: solution.price === targetPrice,
       stepId: solveFor === 'margin' ? model.wholesale.lastMargin.stepId : null,

@@ -1,3 +1,4 @@
+import { isDecimalText } from '../../numbers';
 import { fixedPointArithmetic as math } from '../arithmetic/fixedPointArithmetic';
 import { LIMITS } from '../constants';
 import { updateStep } from '../markets/marketSteps';
@@ -44,10 +45,10 @@ export const TARGET_VARIABLES = {
     placeholderFields: { depletionPerCase: '0' },
     findCell: model => model.cellList.findCell('depletionPerCase'),
     // Never proposes more than the net FOB, unless the build already has more.
-    getRange: (model, build) => ({
+    getRange: (model, build, currentValue) => ({
       valueAtMinPrice: math.max(
         createEvaluator(math, build)(model.netFob),
-        math.constant(build.depletionPerCase ?? '0'),
+        isDecimalText(currentValue) ? math.parse(currentValue) : ZERO,
       ),
       valueAtMaxPrice: ZERO,
     }),

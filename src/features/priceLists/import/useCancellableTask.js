@@ -21,23 +21,24 @@ export function useCancellableTask() {
 
   useEffect(() => cancelTask, [cancelTask]);
 
-  const runTask = useCallback(async (work, onResult) => {
+  const runTask = useCallback((work, onResult) => {
     controllerRef.current?.abort();
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
     const onProgress = progress =>
       setState({ task: { progress }, error: null });
-    try {
-      const result = await work(createProgressReporter({ signal, onProgress }));
-      if (!signal.aborted) {
-        setState(IDLE_STATE);
-        onResult(result);
-      }
-    } catch (error) {
-      if (!signal.aborted) {
-        setState({ task: null, error });
-      }
-    }
+    work(createProgressReporter({ signal, onProgress }))
+      .then(result => {
+        if (!signal.aborted) {
+          setState(IDLE_STATE);
+          onResult(result);
+        }
+      })
+      .catch(error => {
+        if (!signal.aborted) {
+          setState({ task: null, error });
+        }
+      });
   }, []);
 
   return { ...state, runTask, cancelTask };

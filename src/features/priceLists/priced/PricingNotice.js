@@ -6,7 +6,7 @@ import { describeErrorWithField } from '../../../domain/pricing';
 import { useTextContext } from '../../../i18n';
 import { RateDetailsSheet } from '../../rates/RateDetailsSheet';
 
-/** Says why the first valid row without a price has none, and leads to the recoveryAction. */
+/** Says why the first valid row without a price has none, and offers a recovery action. */
 export function PricingNotice({ entries, market, terms, onEditTerms }) {
   const text = useTextContext();
   const { t } = text;
