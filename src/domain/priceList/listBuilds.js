@@ -1,7 +1,9 @@
 import {
   createBuildInMarket,
   createRowBuild,
+  findExchangeRate,
   moveBuildToMarket,
+  setExchangeRate,
 } from '../pricing';
 import { foldText } from './text';
 
@@ -22,9 +24,14 @@ export function getRowName({ name, producer, vintage }) {
 export const createListTerms = market =>
   createBuildInMarket(market, { price: '1' });
 
-/** Returns the list's terms in the currency of `market`. */
-export const getListTerms = ({ list, market, exchangeRates }) =>
-  moveBuildToMarket(list.terms, { market, exchangeRates });
+/** Returns the list's terms in the currency of `market`. Terms without an FX rate take the remembered one. */
+export function getListTerms({ list, market, exchangeRates }) {
+  const terms = moveBuildToMarket(list.terms, { market, exchangeRates });
+  const remembered =
+    terms.fxRate === null &&
+    findExchangeRate(exchangeRates, terms.buyCurrency, market.currency);
+  return remembered ? setExchangeRate(terms, remembered) : terms;
+}
 
 /** Returns the complete Build of one valid row. A row without an origin takes that of `terms`. */
 export function createListBuild(terms, row) {

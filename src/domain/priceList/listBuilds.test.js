@@ -27,3 +27,9 @@ test("gives the terms' origin only to rows without one", () => {
   });
   expect(builds.map(build => build.originCountry)).toEqual(['ES', 'IT']);
 });
+
+test('terms without an FX rate take the remembered one', () => {
+  expect(getBuilds([ROW], { terms: { buyCurrency: 'EUR' } })).toMatchObject([
+    { fxRate: '0.869565' },
+  ]);
+});

@@ -91,6 +91,7 @@ export { getOverrideScope } from './plan/overrideScope';
 export { needsControlFormula } from './plan/planStateControl';
 export { priceBuild } from './priceBuild';
 export { getSolutionChange, getStepsChange } from './result/differences';
+export { listOfferedDeals } from './result/priceDeals';
 export {
   BuildSchema,
   CurrencySchema,
@@ -101,6 +102,7 @@ export { listPricePoints } from './targets/listPricePoints';
 export { solveTarget } from './targets/solveTarget';
 export { applySolution } from './targets/targetVariables';
 export {
+  describeConversion,
   describeExchangeRateSource,
   describeMode,
   getProductName,

@@ -4,10 +4,10 @@ import {
 } from '../../../test/helpers/examples';
 import {
   createInput,
+  createStateFields,
   editMarket,
   findStep,
   importFrom,
-  createStateFields,
   priceFields,
   UK,
 } from '../../../test/helpers/pricing';
@@ -18,6 +18,8 @@ import {
   getUpcomingChanges,
   priceBuild,
 } from '.';
+import { removeSchedule } from './markets/marketSchedules';
+import { listOfferedDeals } from './result/priceDeals';
 
 const NEW_YORK_INPUT = createInput(NEW_YORK_MARKET, NEW_YORK_EXAMPLE.build);
 const DUTY_PAID = createStateFields('NY', { costStart: 'dutyPaid' });
@@ -222,6 +224,14 @@ describe('deals', () => {
     });
   });
 
+  test('a shallower deal at a higher quantity is not offered', () => {
+    const deals = priceDeals(DUTY_PAID, [
+      { minCases: 5, discountPerCase: '10' },
+      { minCases: 10, discountPerCase: '5' },
+    ]);
+    expect(listOfferedDeals(deals)).toMatchObject([{ minCases: 5 }]);
+  });
+
   test('a deal above the case price is an error on that deal', () => {
     expect(
       priceDeals(DUTY_PAID, [{ minCases: 5, discountPerCase: '81' }]),
@@ -323,4 +333,13 @@ test("gives no price when the other outlet's subtotal is below zero", () => {
     },
   );
   expect(result.errors).toMatchObject([{ code: 'negativeSubtotal' }]);
+});
+
+test('a notice names a tax that the market has switched off', () => {
+  const input = editMarket(createInput(UK), market =>
+    removeSchedule(market, 'uk-excise'),
+  );
+  expect(priceBuild(input).notices).toMatchObject([
+    { code: 'scheduleOmitted', params: { schedule: { id: 'uk-excise' } } },
+  ]);
 });

@@ -8,6 +8,7 @@ import {
   LabeledFigures,
   LabeledInput,
   ListRow,
+  Notice,
 } from '../../components';
 import { describeError } from '../../domain/pricing';
 import { useTextContext } from '../../i18n';
@@ -27,6 +28,9 @@ function parseCaseCount(typedText) {
 function DealPrices({ pricedDeal, currency, outlet }) {
   const { t, format } = useTextContext();
   const { marginPercent, marginPerCase, isBelowCost } = pricedDeal;
+  if (pricedDeal.isSuperseded) {
+    return <Notice tone="warning" message={t('deals.superseded')} />;
+  }
   return (
     <>
       <LabeledFigures

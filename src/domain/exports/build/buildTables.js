@@ -8,6 +8,7 @@ import {
   describeRateSource,
   describeSchedule,
   describeStep,
+  listOfferedDeals,
 } from '../../pricing';
 import {} from '../labels';
 
@@ -102,7 +103,7 @@ export function describeDealsTable({ deals, currency }, outletLabel, text) {
         createAmountColumn,
       ),
     ],
-    rowGroups: deals.filter(deal => deal.ok).map(deal => [createRow(deal)]),
+    rowGroups: listOfferedDeals(deals).map(deal => [createRow(deal)]),
   };
 }
 

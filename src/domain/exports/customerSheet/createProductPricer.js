@@ -2,6 +2,7 @@ import { createListBuild, getListTerms } from '../../priceList';
 import {
   createListPricer,
   findExchangeRate,
+  listOfferedDeals,
   moveBuildToMarket,
   priceBuild,
   setExchangeRate,
@@ -62,7 +63,7 @@ export function createProductPricer({ market, exchangeRates, rateSet, date }) {
     if (!result.ok) {
       return { build, result };
     }
-    const deals = result.deals.filter(deal => deal.ok).map(addTierPrices);
+    const deals = listOfferedDeals(result.deals).map(addTierPrices);
     return { build, result: { ...addTierPrices(result), deals } };
   }
 

@@ -41,14 +41,16 @@ export function createPriceReader(mapping) {
     const cell = getCell(cells, columns.price);
     const { value = null, currency, priceUnit, error } = readAmount(cell);
     const text = String(cell);
+    const isOtherCurrency =
+      currency && cellCurrency && currency !== cellCurrency;
     if (error && cell !== '') {
       errors.push({ field: 'price', code: error, text });
-    } else if (currency && cellCurrency && currency !== cellCurrency) {
+    } else if (isOtherCurrency) {
       errors.push({ field: 'price', code: 'otherCurrency', text });
     }
     const isSingleBottle = units === 1 && !mapping.isPriceUnitStated;
     return {
-      price: value,
+      price: isOtherCurrency ? null : value,
       priceUnit:
         priceUnit ??
         readPriceUnit(getCell(cells, columns.priceUnit)) ??

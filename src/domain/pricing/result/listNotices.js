@@ -1,3 +1,7 @@
+import { listDefaultSchedules } from '../markets/marketSchedules';
+import { getSkipReason } from '../plan/createPlan';
+import { resolveRates } from '../plan/resolveRates';
+import { STEP_SCHEDULE_RULES } from '../stepScheduleRules';
 import { listPlanRates } from './badges';
 
 function getPriceNotice(sale, { state, currency }) {
@@ -15,8 +19,22 @@ function getPriceNotice(sale, { state, currency }) {
   );
 }
 
+/** Returns a default schedule that would charge the build but is not a step of its market. */
+function findOmittedSchedule(plan, input) {
+  const { market, rateSet } = input;
+  return listDefaultSchedules(market, rateSet).find(
+    schedule =>
+      STEP_SCHEDULE_RULES[schedule.kind] &&
+      !market.steps.some(step => step.rateId === schedule.id) &&
+      !getSkipReason(schedule, input, plan.control) &&
+      resolveRates(schedule, input)?.some(rate => Number(rate.amount) > 0),
+  );
+}
+
 /** `sale` is the first tier or the list price, whichever the build's outlet shows. */
-export function listNotices(plan, sale, { build, market, date }) {
+export function listNotices(plan, sale, input) {
+  const { build, market, date } = input;
+  const omittedSchedule = findOmittedSchedule(plan, input);
   const prohibition = listPlanRates(plan).find(
     rate => rate.importProhibitedFrom <= date,
   );
@@ -33,6 +51,10 @@ export function listNotices(plan, sale, { build, market, date }) {
         code: 'exciseSkippedAtOrigin',
         params: {},
       },
+    omittedSchedule && {
+      code: 'scheduleOmitted',
+      params: { schedule: omittedSchedule },
+    },
     getPriceNotice(sale, market),
   ].filter(Boolean);
 }

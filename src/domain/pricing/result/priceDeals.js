@@ -72,8 +72,27 @@ function priceDeal(deal, index, { input, model, getValue }) {
   };
 }
 
+/** An order gets the deepest deal that it qualifies for, so a shallower one at the same or a higher quantity never applies. */
+function isSupersededBy(deal, other) {
+  return (
+    deal.ok &&
+    other.ok &&
+    other.minCases <= deal.minCases &&
+    Number(other.discountPerCase) > Number(deal.discountPerCase)
+  );
+}
+
 export function priceDeals(model, getValue, input) {
-  return input.build.deals.map((deal, index) =>
+  const deals = input.build.deals.map((deal, index) =>
     priceDeal(deal, index, { input, model, getValue }),
   );
+  return deals.map(deal => ({
+    ...deal,
+    isSuperseded: deals.some(other => isSupersededBy(deal, other)),
+  }));
+}
+
+/** Returns the priced deals that an order can get. */
+export function listOfferedDeals(deals) {
+  return deals.filter(deal => deal.ok && !deal.isSuperseded);
 }

@@ -10,6 +10,15 @@ export function describeMode(mode, market, { t }) {
   return t(`product.mode.${isInCountry ? 'inCountry' : mode}`);
 }
 
+/** Returns "EUR → USD · 1.17 · ECB · 8 Jan 2027" for a conversion that has a rate. */
+export function describeConversion(conversion, text) {
+  return joinDetails([
+    text.t('exchangeRates.label', conversion),
+    text.format.formatPlainNumber(conversion.rate),
+    describeExchangeRateSource(conversion, text),
+  ]);
+}
+
 /** Returns the source and date of a conversion, such as "ECB · 8 Jan 2027". */
 export function describeExchangeRateSource({ source, date }, { t, format }) {
   return joinDetails([

@@ -69,6 +69,7 @@ export function describeErrorWithField(error, text) {
 export function describeNotice({ code, params }, { t, format }) {
   return t(`pricing.notices.${code}`, {
     jurisdiction: params.state && t(`regions.${params.state}`),
+    schedule: params.schedule && describeSchedule(params.schedule, { t }),
     origin: params.originCountry && t(`countries.${params.originCountry}`),
     date: params.date && format.formatDate(params.date),
     price: params.price && format.formatMoney(params.price, params.currency),

@@ -1,10 +1,6 @@
 import { useMemo } from 'react';
 import { Notice } from '../../../components';
-import {
-  describeExchangeRateSource,
-  getConversion,
-} from '../../../domain/pricing';
-import { joinDetails } from '../../../domain/text';
+import { describeConversion, getConversion } from '../../../domain/pricing';
 import { useTextContext } from '../../../i18n';
 
 /** Returns each distinct conversion behind the priced products. */
@@ -27,11 +23,7 @@ export function ConversionsNotice({ pricedProducts }) {
     [pricedProducts],
   );
   const lines = conversions.map(conversion =>
-    joinDetails([
-      text.t('exchangeRates.label', conversion),
-      text.format.formatPlainNumber(conversion.rate),
-      describeExchangeRateSource(conversion, text),
-    ]),
+    describeConversion(conversion, text),
   );
   return (
     lines.length > 0 && (

@@ -21,6 +21,11 @@ export function SheetNotices({ form }) {
           message={t('documents.sheet.noMarginMessage')}
         />
       )}
+      {pricedProducts.some(({ result }) =>
+        result.deals?.some(deal => deal.isBelowCost),
+      ) && (
+        <Notice tone="warning" message={t('documents.sheet.dealBelowCost')} />
+      )}
       <ConversionsNotice pricedProducts={pricedProducts} />
       {badges.map(badge => (
         <Notice key={badge} message={t(`documents.badgeNotes.${badge}`)} />

@@ -1,53 +1,19 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AppText, Button, Chip, OptionSheet } from '../../../components';
 import {
-  Button,
-  Chip,
-  IconButton,
-  OptionSheet,
-  SearchInput,
-} from '../../../components';
-import { SORT_ORDERS } from '../../../domain/priceList';
-import { getMarketName } from '../../../domain/pricing';
+  describeConversion,
+  getConversion,
+  getMarketName,
+  isUsableRate,
+} from '../../../domain/pricing';
 import { useTextContext } from '../../../i18n';
 import { useAppStore } from '../../../stores/AppContext';
 import { spacing } from '../../../theme';
 
-export function SearchBar({ view, onChange }) {
-  const { t } = useTextContext();
-  const [isSorting, setIsSorting] = useState(false);
-  return (
-    <View style={styles.row}>
-      <View style={styles.search}>
-        <SearchInput
-          label={t('priceLists.search')}
-          value={view.query}
-          onChange={query => onChange({ query })}
-        />
-      </View>
-      <IconButton
-        icon="sort"
-        variant={view.sortOrder === 'file' ? 'neutral' : 'accent'}
-        label={t('priceLists.sort')}
-        onPress={() => setIsSorting(true)}
-      />
-      <OptionSheet
-        isOpen={isSorting}
-        title={t('priceLists.sort')}
-        options={SORT_ORDERS.map(value => ({
-          value,
-          label: t(`priceLists.sortOrders.${value}`),
-        }))}
-        value={view.sortOrder}
-        onChange={sortOrder => onChange({ sortOrder })}
-        onClose={() => setIsSorting(false)}
-      />
-    </View>
-  );
-}
-
 export function ListToolbar({
   market,
+  terms,
   errorCount,
   showsErrorsOnly,
   onEditTerms,
@@ -60,7 +26,7 @@ export function ListToolbar({
   const [isChoosingMarket, setIsChoosingMarket] = useState(false);
   const marketName = getMarketName(market, text);
   return (
-    <View style={[styles.row, styles.wrapping]}>
+    <View style={styles.row}>
       <Button
         label={marketName}
         aria-label={t('priceLists.changeMarket', { market: marketName })}
@@ -84,6 +50,11 @@ export function ListToolbar({
           onPress={onToggleErrors}
         />
       )}
+      {terms.buyCurrency !== market.currency && isUsableRate(terms.fxRate) && (
+        <AppText variant="caption" color="secondaryText">
+          {describeConversion(getConversion(terms), text)}
+        </AppText>
+      )}
       <OptionSheet
         isOpen={isChoosingMarket}
         title={t('priceLists.reprice')}
@@ -103,8 +74,11 @@ export function ListToolbar({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  wrapping: { flexWrap: 'wrap' },
-  search: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   marketButton: { maxWidth: '100%' },
 });

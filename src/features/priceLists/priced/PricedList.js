@@ -13,8 +13,9 @@ import { RowEditorSheet } from '../rows/RowEditorSheet';
 import { RowTable } from '../rows/RowTable';
 import { TermsSheet } from '../terms/TermsSheet';
 import { ListHeaderActions } from './ListHeaderActions';
-import { ListToolbar, SearchBar } from './ListToolbar';
+import { ListToolbar } from './ListToolbar';
 import { PricingNotice } from './PricingNotice';
+import { SearchBar } from './SearchBar';
 import { useRowActions } from './useRowActions';
 
 const INITIAL_VIEW = { query: '', sortOrder: 'file', showsErrorsOnly: false };
@@ -86,6 +87,7 @@ export function PricedList({ list, market, terms, entries }) {
       >
         <ListToolbar
           market={market}
+          terms={terms}
           errorCount={errorCount}
           showsErrorsOnly={view.showsErrorsOnly}
           onEditTerms={editTerms}
