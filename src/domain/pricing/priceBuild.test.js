@@ -225,11 +225,11 @@ describe('deals', () => {
   });
 
   test('a shallower deal at a higher quantity is not offered', () => {
-    const deals = priceDeals(DUTY_PAID, [
+    const pricedDeals = priceDeals(DUTY_PAID, [
       { minCases: 5, discountPerCase: '10' },
       { minCases: 10, discountPerCase: '5' },
     ]);
-    expect(listOfferedDeals(deals)).toMatchObject([{ minCases: 5 }]);
+    expect(listOfferedDeals(pricedDeals)).toMatchObject([{ minCases: 5 }]);
   });
 
   test('a deal above the case price is an error on that deal', () => {
