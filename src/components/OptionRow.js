@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { createStylesHook, radii, spacing } from '../theme';
+import { createStylesHook, radii, spacing, useLayout } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -15,16 +15,21 @@ export function OptionRow({
   ...props
 }) {
   const styles = useStyles();
+  const { isLargeText } = useLayout();
   return (
     <Touchable
       role="radio"
       aria-label={label}
       aria-checked={isSelected}
-      style={[styles.row, isSelected && styles.selected]}
+      style={[
+        styles.row,
+        isLargeText && styles.wrapping,
+        isSelected && styles.selected,
+      ]}
       {...props}
     >
       {leading}
-      <View style={styles.body}>
+      <View style={[styles.body, isLargeText && styles.wideBody]}>
         <AppText variant="strong" color={isSelected ? 'accentText' : 'text'}>
           {label}
         </AppText>
@@ -52,5 +57,7 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: radii.control,
   },
   selected: { backgroundColor: colors.tint },
+  wrapping: { flexWrap: 'wrap' },
+  wideBody: { minWidth: '60%' },
   body: { flex: 1, gap: 2 },
 }));

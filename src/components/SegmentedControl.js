@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { createStylesHook, radii, spacing } from '../theme';
+import { createStylesHook, radii, spacing, useLayout } from '../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -16,10 +16,15 @@ export function SegmentedControl({
   isContentSized,
 }) {
   const styles = useStyles();
+  const { isLargeText } = useLayout();
   const selectedStyle = isProminent ? styles.prominent : styles.selected;
   const selectedColor = isProminent ? 'onAccent' : 'text';
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isLargeText && styles.wrapping]}
+    >
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -55,6 +60,7 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.muted,
   },
   target: { flexShrink: 1, justifyContent: 'center', paddingVertical: 3 },
+  wrapping: { flexWrap: 'wrap' },
   growing: { flexGrow: 1 },
   segment: {
     minHeight: 38,

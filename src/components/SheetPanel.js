@@ -95,7 +95,11 @@ export function SheetPanel({
                 {title}
               </AppText>
               {subtitle ? (
-                <AppText variant="caption" color="secondaryText">
+                <AppText
+                  variant="caption"
+                  color="secondaryText"
+                  maxFontSizeMultiplier={1.4}
+                >
                   {subtitle}
                 </AppText>
               ) : null}

@@ -12,7 +12,7 @@ const LABEL_MAX_FONT_SCALE = 1.2;
 export function FooterActions() {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isWide } = useLayout();
+  const { isWide, isLargeText } = useLayout();
   const navigation = useNavigation();
   const { requirePro } = usePro();
   const saveBuild = useSaveBuild();
@@ -42,7 +42,7 @@ export function FooterActions() {
           onPress={onPress}
           style={styles.action}
         >
-          <Icon name={icon} size={16} color="footerAccent" />
+          {!isLargeText && <Icon name={icon} size={16} color="footerAccent" />}
           <AppText
             variant={isWide ? 'action' : 'small'}
             color="onFooter"
