@@ -208,15 +208,13 @@ test('a history product takes a newer exchange rate, which the form names', asyn
   await openSheet({
     seed(stores) {
       stores.history.getState().saveCurrentBuild();
-      stores.exchangeRates
-        .getState()
-        .saveExchangeRate({
-          from: 'EUR',
-          to: 'USD',
-          rate: '1.25',
-          source: 'ecb',
-          date: '2027-01-14',
-        });
+      stores.exchangeRates.getState().saveExchangeRate({
+        from: 'EUR',
+        to: 'USD',
+        rate: '1.25',
+        source: 'ecb',
+        date: '2027-01-14',
+      });
     },
   });
   await pressControl('History');

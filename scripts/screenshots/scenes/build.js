@@ -42,6 +42,20 @@ export const SCENES = [
     name: 'missingRate',
     options: withBuild(NEW_YORK_EXAMPLE, { originCountry: 'LB' }),
   },
+  {
+    name: 'switchedToDirect',
+    options: UK_EXAMPLE,
+    prepare: app => app.chooseOption(app.t('product.currency'), 'EUR'),
+  },
+  {
+    name: 'footerWarning',
+    options: withBuild(NEW_YORK_EXAMPLE, { originCountry: 'CA' }),
+  },
+  {
+    name: 'undo',
+    options: UK_EXAMPLE,
+    prepare: app => app.pressControl(app.t('build.startNewBuild')),
+  },
   { name: 'controlStateLocked', options: createStateFields('NC') },
   { name: 'estimate', options: { ...createStateFields('IA'), isPro: true } },
   {
