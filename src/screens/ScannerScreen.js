@@ -31,7 +31,9 @@ export function ScannerScreen() {
       {camera.status === null && (
         <LoadingView message={t('scanner.starting')} />
       )}
-      {camera.status !== null && !isLive && <CameraMessage camera={camera} />}
+      {camera.status !== null && !isLive && (
+        <CameraMessage camera={camera} onPack={applyPack} />
+      )}
       {isLive && (
         <LiveScanner
           isActive={camera.isForeground && !isTyping}

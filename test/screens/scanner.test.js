@@ -95,3 +95,22 @@ test('stops and says so when text recognition keeps failing', async () => {
   expect(screen.getByText('Scanning stopped')).toBeOnTheScreen();
   expect(files.listUris()).toEqual([]);
 });
+
+describe('without a camera', () => {
+  async function choosePhoto(text) {
+    const { files, textReader } = await openScanner({ status: 'unavailable' });
+    files.queuePickedPhoto();
+    textReader.setLines([text]);
+    await pressControl('Choose a photo');
+  }
+
+  test('reads the pack from a chosen photo', async () => {
+    await choosePhoto('6x1.75L');
+    expectPack('6 × 1.75 L');
+  });
+
+  test('says when the photo has no pack', async () => {
+    await choosePhoto('Grand Cru');
+    expect(screen.getByText(/^No pack was found/)).toBeOnTheScreen();
+  });
+});

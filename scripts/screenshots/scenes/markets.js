@@ -87,7 +87,7 @@ export const SCENES = [
     options: MANY_MARKETS,
     async prepare(app) {
       await openMarkets(app);
-      await app.pressControl(app.t('markets.new'));
+      await app.getControl(app.t('markets.new')).last().click();
       await app.chooseOption(app.t('markets.country'), app.t('countries.UK'));
     },
   },

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Button, MessageView } from '../../components';
 import { useServices } from '../../stores/AppContext';
+import { PhotoScanButton } from './PhotoScanButton';
 
 /** Explains why there is no camera view, and offers a recovery action if one exists. */
-export function CameraMessage({ camera }) {
+export function CameraMessage({ camera, onPack }) {
   const { t } = useTranslation();
   const { links } = useServices();
   const { status } = camera;
@@ -25,6 +26,7 @@ export function CameraMessage({ camera }) {
           onPress={recoveryAction}
         />
       )}
+      {status !== 'undetermined' && <PhotoScanButton onPack={onPack} />}
     </MessageView>
   );
 }

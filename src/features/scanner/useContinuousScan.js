@@ -1,19 +1,9 @@
 import { useEffect, useState } from 'react';
-import { findScannedPack } from '../../domain/priceList';
-import { deleteTemporaryFile } from '../../storage/deleteTemporaryFile';
 import { useServices } from '../../stores/AppContext';
+import { readPackFromPhoto } from './readPackFromPhoto';
 
 const SCAN_INTERVAL_MS = 300;
 const MAX_CONSECUTIVE_FAILURES = 3;
-
-async function scanOnce(cameraView, { files, textReader }) {
-  const { uri } = await cameraView.capturePhoto();
-  try {
-    return findScannedPack(await textReader.readLines({ uri }));
-  } finally {
-    await deleteTemporaryFile(files, uri);
-  }
-}
 
 /**
  * Reads one photo after another while `isEnabled`, until one has a complete pack.
@@ -35,7 +25,8 @@ export function useContinuousScan({ cameraRef, isEnabled, onPack, onError }) {
     async function scanNextFrame() {
       let pack = null;
       try {
-        pack = await scanOnce(cameraRef.current, services);
+        const photo = await cameraRef.current.capturePhoto();
+        pack = await readPackFromPhoto(photo, services);
         failureCount = 0;
       } catch (error) {
         console.warn(error);
