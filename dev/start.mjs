@@ -1,7 +1,10 @@
 // `npm run dev`: starts the stand-in hosts, the browser preview and Metro.
 import { spawn } from 'node:child_process';
 import { createRequire } from 'node:module';
+import { setTimeout } from 'node:timers/promises';
 import { createServer } from 'vite';
+
+const POLL_INTERVAL_MS = 250;
 
 const require = createRequire(import.meta.url);
 const { startHosts } = require('./hosts');
@@ -35,9 +38,15 @@ for (const signal of ['SIGINT', 'SIGTERM']) {
   process.on(signal, () => process.exit(0));
 }
 
+// Waiting keeps the addresses below Metro's banner.
+const metroUrl = `http://127.0.0.1:${METRO_PORT}/`;
+while (!(await fetch(`${metroUrl}status`).catch(() => null))) {
+  await setTimeout(POLL_INTERVAL_MS);
+}
+
 console.log(`
 Shelfward is running.
   Browser preview  ${preview.resolvedUrls.local[0]}
-  Metro            http://127.0.0.1:${METRO_PORT}/ (npm run ios, npm run android)
+  Metro            ${metroUrl} (npm run ios, npm run android)
   Stand-in hosts   ${hosts.url}
 `);

@@ -32,6 +32,8 @@ export default defineConfig(({ mode }) => ({
     extensions: EXTENSIONS,
   },
   optimizeDeps: {
+    // The dependency scan misses this import, which jsxInJsPlugin adds.
+    include: ['react/jsx-runtime'],
     rolldownOptions: { moduleTypes, resolve: { extensions: EXTENSIONS } },
   },
   build: {

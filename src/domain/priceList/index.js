@@ -11,16 +11,14 @@ export {
   getListTerms,
   getRowName,
 } from './listBuilds';
+export { findLayouts, listColumns } from './mapping/layouts';
 export {
-  findLayouts,
   isMappingComplete,
-  listColumns,
-  serializeMapping,
-  restoreMapping,
   setColumn,
-  suggestDefaults,
   suggestMapping,
 } from './mapping/mapping';
+export { restoreMapping, serializeMapping } from './mapping/savedMapping';
+export { suggestDefaults } from './mapping/suggestDefaults';
 export { findScannedPack } from './pack/findScannedPack';
 export { parsePack } from './pack/parsePack';
 export { PriceListSchema } from './priceListSchema';

@@ -1,8 +1,6 @@
-import {
-  findLayouts,
-  suggestDefaults,
-  suggestMapping,
-} from './mapping/mapping';
+import { findLayouts } from './mapping/layouts';
+import { suggestMapping } from './mapping/mapping';
+import { suggestDefaults } from './mapping/suggestDefaults';
 import { readRows } from './rows/readRows';
 import { readFileSheets } from './table/readFile';
 

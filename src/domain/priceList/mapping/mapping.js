@@ -1,11 +1,5 @@
-import { DEFAULT_ABV } from '../../pricing';
-import { findTypeInName, getCategory } from '../cells/productTypes';
-import { PriceListError } from '../limits';
-import { collapseWhitespace } from '../text';
-import { findHeaderIndex } from './findHeader';
 import { findPairedPrice, inferSettings } from './inferSettings';
-import { findPriceUnit, hasAnyTag, normalizeLabel } from './labels';
-import { profileColumns } from './profileColumns';
+import { findPriceUnit, hasAnyTag } from './labels';
 import { SCORERS } from './scoreColumns';
 
 /**
@@ -18,8 +12,6 @@ import { SCORERS } from './scoreColumns';
  * result of `inferSettings`. The user can change any of them.
  */
 
-const SAMPLE_VALUE_COUNT = 3;
-const MIN_SPIRITS_COUNT = 3;
 const PRICE_SETTINGS = [
   'ambiguousText',
   'cellCurrency',
@@ -35,15 +27,6 @@ const SETTINGS_BY_FIELD = {
   pack: ['sizeUnit'],
   price: PRICE_SETTINGS,
   size: ['sizeUnit'],
-};
-
-const ROW_DEFAULTS = {
-  units: 12,
-  sizeMl: 750,
-  productType: 'still',
-  wineAbv: DEFAULT_ABV.wine,
-  fortifiedAbv: DEFAULT_ABV.fortified,
-  spiritsAbv: DEFAULT_ABV.spirits,
 };
 
 function selectColumn(profiles, score) {
@@ -97,7 +80,7 @@ function suggestColumns(profiles) {
   return columns;
 }
 
-function createMapping({ sheet, headerIndex, profiles }, columns) {
+export function createMapping({ sheet, headerIndex, profiles }, columns) {
   const profilesByField = Object.fromEntries(
     Object.entries(columns).map(([field, index]) => [field, profiles[index]]),
   );
@@ -130,95 +113,5 @@ export function setColumn(layout, mapping, field, columnIndex) {
   };
 }
 
-/** Suggests the values for rows that do not state their own. */
-export function suggestDefaults({ profiles }, { columns }) {
-  const names = profiles[columns.name]?.texts ?? [];
-  const categories = names.map(findTypeInName).filter(Boolean).map(getCategory);
-  const spiritsCount = categories.filter(
-    category => category === 'spirits',
-  ).length;
-  // Spirits name their type more often than wines do, so a few do not make a spirits list.
-  const isSpiritsList =
-    spiritsCount > names.length / 3 &&
-    spiritsCount >= 0.9 * categories.length &&
-    spiritsCount >= MIN_SPIRITS_COUNT;
-  return { ...ROW_DEFAULTS, productType: isSpiritsList ? 'other' : 'still' };
-}
-
 export const isMappingComplete = ({ columns, decimalSeparator }) =>
   columns.name !== null && columns.price !== null && decimalSeparator !== null;
-
-/**
- * Finds the layout of each sheet that has rows.
- *
- * @returns {{layouts: Layout[], suggestedIndex: number}} The suggestion is the sheet with most prices.
- */
-export function findLayouts(sheets) {
-  const layouts = sheets
-    .filter(sheet => sheet.rows.length > 0)
-    .map(sheet => {
-      const headerIndex = findHeaderIndex(sheet.rows);
-      return {
-        sheet,
-        headerIndex,
-        profiles: profileColumns(sheet, headerIndex),
-      };
-    });
-  if (layouts.length === 0) {
-    throw new PriceListError('empty');
-  }
-  const scoreLayout = ({ sheet, profiles }) =>
-    Math.sqrt(sheet.rows.length) *
-    Math.min(5, Math.max(0, ...profiles.map(SCORERS.price))) *
-    Math.max(0, ...profiles.map(SCORERS.name));
-  const scores = layouts.length > 1 ? layouts.map(scoreLayout) : [0];
-  return { layouts, suggestedIndex: scores.indexOf(Math.max(...scores)) };
-}
-
-/** Returns `{index, label, samples}` for each column that has a label or values. */
-export function listColumns({ profiles }) {
-  return profiles
-    .filter(({ label, values }) => label || values.length > 0)
-    .map(({ index, label, values }) => ({
-      index,
-      label,
-      samples: [...new Set(values)]
-        .slice(0, SAMPLE_VALUE_COUNT)
-        .map(collapseWhitespace),
-    }));
-}
-
-/** Returns the choices to keep for a supplier's next list. */
-export function serializeMapping({ profiles }, mapping) {
-  const { columns, priceUnit, decimalSeparator, strengthScale } = mapping;
-  const labels = profiles.map(({ label }) => normalizeLabel(label));
-  return { labels, columns, priceUnit, decimalSeparator, strengthScale };
-}
-
-/**
- * Applies a result of `serializeMapping`. Columns are found by label, so they may have moved.
- *
- * @returns {?Mapping} null when the sheet no longer has a remembered column.
- */
-export function restoreMapping(layout, remembered) {
-  const labels = layout.profiles.map(({ label }) => normalizeLabel(label));
-  const isSameHeader = labels.join('|') === remembered.labels.join('|');
-  const findIndex = index =>
-    isSameHeader
-      ? index
-      : labels.indexOf(remembered.labels[index] || undefined);
-  const entries = Object.keys(SCORERS).map(field => {
-    const index = remembered.columns[field] ?? null;
-    return [field, index === null ? null : findIndex(index)];
-  });
-  if (entries.some(([, index]) => index === -1)) {
-    return null;
-  }
-  const mapping = createMapping(layout, Object.fromEntries(entries));
-  return {
-    ...mapping,
-    priceUnit: remembered.priceUnit,
-    strengthScale: remembered.strengthScale,
-    decimalSeparator: mapping.decimalSeparator ?? remembered.decimalSeparator,
-  };
-}
