@@ -72,7 +72,7 @@ export const BuildSchema = v.object({
   marketCurrency: v.nullable(CurrencySchema),
   mode: ModeSchema,
   isModeManual: v.boolean(),
-  statesideCurrency: v.nullish(CurrencySchema, null),
+  statesideCurrency: v.nullable(CurrencySchema),
   outlet: v.picklist(OUTLETS),
   supplierId: OptionalTextSchema,
   updatedAt: OptionalTextSchema,
