@@ -32,6 +32,18 @@ function createLocalStorage(profile, date, options) {
   }));
 }
 
+/** Runs in the page. A reload keeps whatever the app has stored since. */
+function writeSeedOnce(entries) {
+  if (
+    window === window.top &&
+    location.protocol === 'http:' &&
+    !localStorage.getItem('isSeeded')
+  ) {
+    entries.forEach(({ name, value }) => localStorage.setItem(name, value));
+    localStorage.setItem('isSeeded', 'true');
+  }
+}
+
 /**
  * Opens the preview as a new device and returns the Playwright page. Also takes
  * the options of seedStorage.
@@ -50,20 +62,18 @@ export async function openPreview(
   } = {},
 ) {
   const { PREVIEW_URL: previewUrl, HOST_URL: hostUrl } = process.env;
-  const origin = new URL(previewUrl).origin;
   const context = await browser.newContext({
     viewport: VIEWPORTS[viewport] ?? viewport,
     colorScheme,
     deviceScaleFactor,
     locale: LOCALES[language],
     permissions: ['clipboard-read', 'clipboard-write'],
-    storageState: {
-      cookies: [],
-      origins: [
-        { origin, localStorage: createLocalStorage(profile, date, options) },
-      ],
-    },
   });
+  // Seeding in the app's own page avoids a race between renderer processes.
+  await context.addInitScript(
+    writeSeedOnce,
+    createLocalStorage(profile, date, options),
+  );
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const page = await context.newPage();
   page.on('pageerror', error => console.error(error));
